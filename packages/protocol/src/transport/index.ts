@@ -1,0 +1,2 @@
+export type { Channel } from './fragment';
+export * from './secure-link';

@@ -1,0 +1,170 @@
+import type { Clock } from '../clock';
+import { MAX_MESSAGE_BYTES } from '../limits';
+import type { TransportCiphers } from '../noise/handshake';
+import { ProtocolError } from '../protocol-error';
+import {
+  decodeCounter,
+  decodeFragment,
+  encodeCounter,
+  encodeFragment,
+  type Channel,
+  type Fragment,
+} from './fragment';
+import { Heartbeat } from './heartbeat';
+import { Reassembler } from './reassembler';
+import { SendQueue } from './send-queue';
+import { SendWindow } from './send-window';
+
+/** Per channel. A peer that lets more accumulate is not reading, and is disconnected. */
+const MAX_QUEUED_BYTES = 2 * MAX_MESSAGE_BYTES;
+
+export type LinkFailure =
+  | { type: 'protocolError'; error: ProtocolError }
+  | { type: 'heartbeatTimeout' }
+  | { type: 'sendQueueFull' };
+
+export interface LinkListener {
+  /** Throwing `ProtocolError` closes the link. */
+  onMessage(channel: Channel, payload: Uint8Array): void;
+  /** The link has closed itself and its socket. */
+  onFailure(failure: LinkFailure): void;
+}
+
+export interface SecureLinkOptions {
+  ciphers: TransportCiphers;
+  socket: { send(bytes: Uint8Array): void; close(): void };
+  clock: Clock;
+  listener: LinkListener;
+}
+
+/** Three ordered, encrypted message channels over one socket, after the handshake. */
+export class SecureLink {
+  private readonly queues = {
+    control: new SendQueue('control'),
+    video: new SendQueue('video'),
+    bulk: new SendQueue('bulk'),
+  };
+  private readonly reassemblers = {
+    control: new Reassembler(),
+    video: new Reassembler(),
+    bulk: new Reassembler(),
+  };
+  private readonly heartbeat: Heartbeat;
+  readonly sendWindow: SendWindow;
+  private receivedFragmentCount = 0;
+  private isBulkTurn = false;
+  private isClosed = false;
+
+  constructor(private readonly options: SecureLinkOptions) {
+    this.sendWindow = new SendWindow(options.clock);
+    this.heartbeat = new Heartbeat(options.clock, {
+      sendPing: (pingId) => this.writeCounter('ping', pingId),
+      onTimeout: () => this.failLink({ type: 'heartbeatTimeout' }),
+    });
+    this.heartbeat.start();
+  }
+
+  /** Of the latest heartbeat. */
+  get roundTripMs(): number | null {
+    return this.heartbeat.roundTripMs;
+  }
+
+  /**
+   * Control messages are written at once. Video and bulk wait for the send window, and call
+   * `onAcknowledged` when the peer has all of the message. A closed link drops the message.
+   */
+  sendMessage(channel: Channel, payload: Uint8Array, onAcknowledged?: () => void): void {
+    if (payload.length > MAX_MESSAGE_BYTES) {
+      throw new RangeError(`payload of ${payload.length} bytes exceeds ${MAX_MESSAGE_BYTES}`);
+    }
+    if (this.isClosed) return;
+    if (this.queues[channel].byteCount + payload.length > MAX_QUEUED_BYTES) {
+      this.failLink({ type: 'sendQueueFull' });
+      return;
+    }
+    this.queues[channel].enqueueMessage(payload, onAcknowledged);
+    this.flushQueues();
+  }
+
+  /** Takes one WebSocket message. */
+  receiveBytes(bytes: Uint8Array): void {
+    if (this.isClosed) return;
+    try {
+      this.handleFragment(decodeFragment(this.options.ciphers.receiveCipher.decryptMessage(bytes)));
+    } catch (error) {
+      if (!(error instanceof ProtocolError)) throw error;
+      this.failLink({ type: 'protocolError', error });
+    }
+  }
+
+  /** A backgrounded phone runs no code, so neither side expects heartbeats from then on. */
+  setHeartbeatSuspended(isSuspended: boolean): void {
+    if (isSuspended || this.isClosed) this.heartbeat.stop();
+    else this.heartbeat.start();
+  }
+
+  /** Closes the socket. No listener call follows. */
+  close(): void {
+    if (this.isClosed) return;
+    this.isClosed = true;
+    this.heartbeat.stop();
+    this.options.socket.close();
+  }
+
+  private handleFragment(fragment: Fragment): void {
+    this.heartbeat.recordActivity();
+    switch (fragment.type) {
+      case 'ping':
+        return this.writeCounter('pong', decodeCounter(fragment.payload));
+      case 'pong':
+        return this.heartbeat.recordPong(decodeCounter(fragment.payload));
+      case 'acknowledgement':
+        this.sendWindow.recordAcknowledgement(decodeCounter(fragment.payload));
+        return this.flushQueues();
+      default:
+        return this.handleChannelFragment(fragment.type, fragment);
+    }
+  }
+
+  private handleChannelFragment(channel: Channel, fragment: Fragment): void {
+    if (channel !== 'control') {
+      this.receivedFragmentCount += 1;
+      this.writeCounter('acknowledgement', this.receivedFragmentCount);
+    }
+    const message = this.reassemblers[channel].appendFragment(fragment);
+    if (message) this.options.listener.onMessage(channel, message);
+  }
+
+  private flushQueues(): void {
+    const { control, video, bulk } = this.queues;
+    for (let fragment = control.takeFragment(); fragment; fragment = control.takeFragment()) {
+      this.writeFragment(fragment);
+    }
+    while (this.sendWindow.isOpen) {
+      // Video and bulk alternate, so that neither starves the other.
+      const [firstQueue, secondQueue] = this.isBulkTurn ? [bulk, video] : [video, bulk];
+      const fragment = firstQueue.takeFragment() ?? secondQueue.takeFragment();
+      if (!fragment) return;
+      this.isBulkTurn = fragment.type === 'video';
+      this.sendWindow.recordSend(fragment.payload.length, fragment.onAcknowledged);
+      this.writeFragment(fragment);
+    }
+  }
+
+  private writeCounter(type: 'acknowledgement' | 'ping' | 'pong', value: number): void {
+    this.writeFragment({ type, isFinal: true, payload: encodeCounter(value) });
+  }
+
+  private writeFragment(fragment: Fragment): void {
+    if (this.isClosed) return;
+    this.options.socket.send(
+      this.options.ciphers.sendCipher.encryptMessage(encodeFragment(fragment)),
+    );
+  }
+
+  private failLink(failure: LinkFailure): void {
+    if (this.isClosed) return;
+    this.close();
+    this.options.listener.onFailure(failure);
+  }
+}
