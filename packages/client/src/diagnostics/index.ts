@@ -1,1 +1,1 @@
-export {};
+export { HttpDiagnostics } from './http-diagnostics';
