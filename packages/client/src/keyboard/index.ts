@@ -1,1 +1,3 @@
-export {};
+export * from './compute-text-edit';
+export * from './input-composer';
+export * from './modifiers';

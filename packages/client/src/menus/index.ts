@@ -1,1 +1,3 @@
-export {};
+export * from './menu-cache';
+export * from './menu-search';
+export * from './menu-tree';
