@@ -1,38 +1,44 @@
-import type { HostPlatform, LayoutMode } from '@remote-mac/protocol';
+import { base64KeySchema, hostPlatformSchema, layoutModeSchema } from '@remote-mac/protocol';
+import { z } from 'zod';
+
+const viewSchema = z.object({
+  layoutMode: layoutModeSchema,
+  /** The pinch factor on top of the layout's scale. */
+  zoom: z.number().positive(),
+});
+export type View = z.infer<typeof viewSchema>;
+
+/** What Resume reopens. It holds no title, because it is stored. */
+const lastWindowSchema = z.object({
+  windowId: z.int(),
+  bundleId: z.string(),
+  appName: z.string(),
+  view: viewSchema,
+});
+export type LastWindow = z.infer<typeof lastWindowSchema>;
+
+export const storedHostSchema = z.object({
+  id: z.string(),
+  nickname: z.string(),
+  hostName: z.string(),
+  platform: hostPlatformSchema,
+  /** Reported by the host. */
+  addresses: z.array(z.string()),
+  /** Added by the user, and kept when the host reports new addresses. */
+  customAddresses: z.array(z.string()),
+  /** The address that last answered. */
+  lastAddress: z.string(),
+  port: z.int(),
+  hostPublicKey: base64KeySchema,
+  pairedAt: z.iso.datetime(),
+  lastConnectedAt: z.iso.datetime().nullable(),
+  lastWindow: lastWindowSchema.nullable(),
+  isRevoked: z.boolean(),
+});
+export type StoredHost = z.infer<typeof storedHostSchema>;
 
 export type HostStatus = 'unknown' | 'online' | 'offline' | 'revoked' | 'identityChanged';
 
-export interface Host {
-  id: string;
-  nickname: string;
-  hostName: string;
-  platform: HostPlatform;
-  /** Reported by the host. */
-  addresses: string[];
-  /** Added by the user, and kept when the host reports new addresses. */
-  customAddresses: string[];
-  /** The address that last answered. */
-  lastAddress: string;
-  port: number;
-  /** Base64. */
-  hostPublicKey: string;
-  /** ISO 8601. */
-  pairedAt: string;
-  lastConnectedAt: string | null;
+export interface Host extends Omit<StoredHost, 'isRevoked'> {
   status: HostStatus;
-  lastWindow: LastWindow | null;
-}
-
-export interface View {
-  layoutMode: LayoutMode;
-  /** The pinch factor on top of the layout's scale. */
-  zoom: number;
-}
-
-/** What Resume reopens. It holds no title, because it is stored. */
-export interface LastWindow {
-  windowId: number;
-  bundleId: string;
-  appName: string;
-  view: View;
 }

@@ -1,0 +1,115 @@
+import {
+  countUtf8Bytes,
+  MAX_CLIPBOARD_BYTES,
+  MAX_TEXT_LENGTH,
+  type InputMessage,
+} from '@remote-mac/protocol';
+
+import type { HostChannel } from '../connection/reconnecting-connection';
+import { RequestError } from '../connection/request-error';
+
+/** Past it, everything that waits is discarded. */
+const MAX_WAITING_INPUT_COUNT = 2000;
+/** A code point takes at most two UTF-16 code units. */
+const TEXT_CHUNK_PATTERN = new RegExp(`[^]{1,${MAX_TEXT_LENGTH / 2}}`, 'gu');
+
+interface WaitingInput {
+  send(): void;
+  discard?(): void;
+}
+
+/**
+ * Sends input in order. `clip.set` travels on the bulk channel, which control messages overtake,
+ * so later input waits for its reply; otherwise a paste would insert the old text.
+ */
+export class InputSender {
+  private waitingInputs: WaitingInput[] = [];
+  private isClipboardPending = false;
+  /** From the host's latest `input.refused`. */
+  inputEpoch = 0;
+
+  constructor(
+    private readonly channel: HostChannel,
+    private readonly onDiscard: () => void,
+  ) {}
+
+  sendInput(message: InputMessage): void {
+    for (const part of splitMessage(message)) {
+      this.enqueueInput({
+        send: () => this.channel.sendMessage({ ...part, inputEpoch: this.inputEpoch }),
+      });
+    }
+  }
+
+  runMenuItem(id: string): Promise<void> {
+    return this.enqueueRequest(async () => {
+      await this.channel.sendRequest({ t: 'menu.run', id });
+    });
+  }
+
+  async sendClipboard(text: string): Promise<void> {
+    const byteCount = countUtf8Bytes(text);
+    if (byteCount > MAX_CLIPBOARD_BYTES) {
+      throw new RequestError(
+        'CLIPBOARD_TOO_LARGE',
+        `text of ${byteCount} bytes exceeds ${MAX_CLIPBOARD_BYTES}`,
+      );
+    }
+    return this.enqueueRequest(async () => {
+      this.isClipboardPending = true;
+      try {
+        await this.channel.sendRequest({ t: 'clip.set', s: text });
+      } catch (error) {
+        this.discardInput();
+        throw error;
+      } finally {
+        this.isClipboardPending = false;
+        this.flushInput();
+      }
+    });
+  }
+
+  /** Input is never replayed. */
+  discardInput(): void {
+    const discardedInputs = this.waitingInputs;
+    this.waitingInputs = [];
+    for (const input of discardedInputs) input.discard?.();
+    this.onDiscard();
+  }
+
+  private enqueueRequest(sendRequest: () => Promise<void>): Promise<void> {
+    return new Promise((resolve, reject) => {
+      this.enqueueInput({
+        send: () => resolve(sendRequest()),
+        discard: () => reject(new RequestError('DISCONNECTED')),
+      });
+    });
+  }
+
+  private enqueueInput(input: WaitingInput): void {
+    this.waitingInputs.push(input);
+    if (this.waitingInputs.length > MAX_WAITING_INPUT_COUNT) this.discardInput();
+    this.flushInput();
+  }
+
+  private flushInput(): void {
+    while (!this.isClipboardPending && this.waitingInputs.length > 0)
+      this.waitingInputs.shift()?.send();
+  }
+}
+
+/** Cuts a `text` message to the protocol's limits. An empty one yields nothing. */
+function splitMessage(message: InputMessage): InputMessage[] {
+  if (message.t !== 'text') return [message];
+  const deleteCount = message.deleteCount ?? 0;
+  if (message.s.length <= MAX_TEXT_LENGTH && deleteCount <= MAX_TEXT_LENGTH) {
+    return message.s === '' && deleteCount === 0 ? [] : [message];
+  }
+  const parts: InputMessage[] = [];
+  for (let remainingCount = deleteCount; remainingCount > 0; remainingCount -= MAX_TEXT_LENGTH) {
+    parts.push({ t: 'text', s: '', deleteCount: Math.min(remainingCount, MAX_TEXT_LENGTH) });
+  }
+  for (const chunk of message.s.match(TEXT_CHUNK_PATTERN) ?? [])
+    parts.push({ t: 'text', s: chunk });
+  return parts;
+}
