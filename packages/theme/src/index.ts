@@ -11,6 +11,16 @@ const lightColors = {
   success: '#0F7A55',
   warning: '#8F5B00',
   danger: '#C62F2B',
+  /** The selected segment on `fill`. */
+  selectedFill: '#FFFFFF',
+  switchTrack: '#868F9E',
+  switchThumb: '#FFFFFF',
+  /** Controls that float over video. */
+  floatingSurface: '#FFFFFFF2',
+  floatingBorder: '#1013181F',
+  scrim: '#00000099',
+  shadow: '#10131826',
+  black: '#000000',
 };
 
 export type Colors = typeof lightColors;
@@ -28,6 +38,14 @@ const darkColors: Colors = {
   success: '#4AD6A0',
   warning: '#F2B84B',
   danger: '#FF8580',
+  selectedFill: '#3B4454',
+  switchTrack: '#626C7E',
+  switchThumb: '#FFFFFF',
+  floatingSurface: '#20252FF2',
+  floatingBorder: '#FFFFFF24',
+  scrim: '#000000A6',
+  shadow: '#00000080',
+  black: '#000000',
 };
 
 export const colorsByScheme = { light: lightColors, dark: darkColors };
@@ -36,4 +54,6 @@ export const colorsByScheme = { light: lightColors, dark: darkColors };
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { control: 12, card: 20, pill: 999 } as const;
 export const fontSizes = { title: 32, heading: 22, body: 16, secondary: 13 } as const;
-export const sizes = { touchTarget: 44, button: 52 } as const;
+export const sizes = { touchTarget: 44, button: 52, column: 600 } as const;
+/** Milliseconds. */
+export const durations = { short: 150, medium: 250 } as const;

@@ -1,0 +1,21 @@
+import type { Client } from '@remote-mac/client';
+import { createContext, use, type Context } from 'react';
+
+import type { Services } from './services';
+
+export const ServicesContext = createContext<Services | null>(null);
+export const ClientContext = createContext<Client | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}
+
+export function useClient(): Client {
+  return useRequiredContext(ClientContext, 'ClientContext');
+}
+
+export function useRequiredContext<Value>(context: Context<Value | null>, name: string): Value {
+  const value = use(context);
+  if (value === null) throw new Error(`${name} has no provider above this component`);
+  return value;
+}

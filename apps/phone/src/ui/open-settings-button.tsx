@@ -1,0 +1,12 @@
+import Settings from 'lucide-react-native/icons/settings';
+
+import { useServices } from '../contexts';
+import { Button } from './button';
+
+/** Opens this app's page in the system settings. */
+export function OpenSettingsButton() {
+  const services = useServices();
+  return (
+    <Button label="Open settings" icon={Settings} onPress={() => services.openSystemSettings()} />
+  );
+}
