@@ -1,5 +1,5 @@
-import type { Clock } from '../clock';
-import { MAX_MESSAGE_BYTES } from '../limits';
+import type { CancelTimer, Clock } from '../clock';
+import { MAX_FRAGMENT_PAYLOAD_BYTES, MAX_MESSAGE_BYTES } from '../limits';
 import type { TransportCiphers } from '../noise/handshake';
 import { ProtocolError } from '../protocol-error';
 import {
@@ -30,6 +30,13 @@ export interface LinkListener {
   onFailure(failure: LinkFailure): void;
 }
 
+export interface LinkEstimate {
+  /** The rate of the slowest hop. */
+  bytesPerMs: number;
+  /** The time until that hop has carried every video and bulk byte written, and all queued video. */
+  backlogMs: number;
+}
+
 export interface SecureLinkOptions {
   ciphers: TransportCiphers;
   socket: { send(bytes: Uint8Array): void; close(): void };
@@ -50,7 +57,8 @@ export class SecureLink {
     bulk: new Reassembler(),
   };
   private readonly heartbeat: Heartbeat;
-  readonly sendWindow: SendWindow;
+  private readonly sendWindow: SendWindow;
+  private cancelPacingTimer: CancelTimer | null = null;
   private receivedFragmentCount = 0;
   private isBulkTurn = false;
   private isClosed = false;
@@ -59,6 +67,7 @@ export class SecureLink {
     this.sendWindow = new SendWindow(options.clock);
     this.heartbeat = new Heartbeat(options.clock, {
       sendPing: (pingId) => this.writeCounter('ping', pingId),
+      onRoundTrip: (roundTripMs) => this.sendWindow.recordRoundTrip(roundTripMs),
       onTimeout: () => this.failLink({ type: 'heartbeatTimeout' }),
     });
     this.heartbeat.start();
@@ -67,6 +76,12 @@ export class SecureLink {
   /** Of the latest heartbeat. */
   get roundTripMs(): number | null {
     return this.heartbeat.roundTripMs;
+  }
+
+  getEstimate(): LinkEstimate {
+    const { bytesPerMs } = this.sendWindow;
+    const queuedMs = this.queues.video.byteCount / bytesPerMs;
+    return { bytesPerMs, backlogMs: this.sendWindow.getBacklogMs() + queuedMs };
   }
 
   /**
@@ -82,6 +97,8 @@ export class SecureLink {
       this.failLink({ type: 'sendQueueFull' });
       return;
     }
+    // The link is emptiest just before a frame, so a ping sent now measures the path without a queue.
+    if (channel === 'video') this.heartbeat.requestMeasurement();
     this.queues[channel].enqueueMessage(payload, onAcknowledged);
     this.flushQueues();
   }
@@ -108,6 +125,7 @@ export class SecureLink {
     if (this.isClosed) return;
     this.isClosed = true;
     this.heartbeat.stop();
+    this.cancelPacingTimer?.();
     this.options.socket.close();
   }
 
@@ -137,18 +155,27 @@ export class SecureLink {
 
   private flushQueues(): void {
     const { control, video, bulk } = this.queues;
-    for (let fragment = control.takeFragment(); fragment; fragment = control.takeFragment()) {
-      this.writeFragment(fragment);
-    }
-    while (this.sendWindow.isOpen) {
+    while (!control.isEmpty) this.writeFragment(control.takeFragment(MAX_FRAGMENT_PAYLOAD_BYTES));
+
+    this.cancelPacingTimer?.();
+    while (!this.isClosed && !(video.isEmpty && bulk.isEmpty)) {
+      const delayMs = this.sendWindow.getSendDelayMs();
+      if (delayMs > 0) return this.startPacingTimer(delayMs);
+
       // Video and bulk alternate, so that neither starves the other.
-      const [firstQueue, secondQueue] = this.isBulkTurn ? [bulk, video] : [video, bulk];
-      const fragment = firstQueue.takeFragment() ?? secondQueue.takeFragment();
-      if (!fragment) return;
-      this.isBulkTurn = fragment.type === 'video';
+      const queue = video.isEmpty || (this.isBulkTurn && !bulk.isEmpty) ? bulk : video;
+      this.isBulkTurn = queue === video;
+      const fragment = queue.takeFragment(this.sendWindow.maxFragmentBytes);
       this.sendWindow.recordSend(fragment.payload.length, fragment.onAcknowledged);
       this.writeFragment(fragment);
     }
+  }
+
+  private startPacingTimer(delayMs: number): void {
+    if (delayMs === Infinity) return;
+    this.cancelPacingTimer = this.options.clock.startTimer(Math.ceil(delayMs), () =>
+      this.flushQueues(),
+    );
   }
 
   private writeCounter(type: 'acknowledgement' | 'ping' | 'pong', value: number): void {

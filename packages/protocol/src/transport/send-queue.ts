@@ -1,7 +1,6 @@
-import { MAX_FRAGMENT_PAYLOAD_BYTES } from '../limits';
 import type { Channel, Fragment } from './fragment';
 
-export interface OutgoingFragment extends Fragment {
+interface OutgoingFragment extends Fragment {
   /** Set on a message's final fragment. */
   onAcknowledged?: () => void;
 }
@@ -18,15 +17,19 @@ export class SendQueue {
 
   constructor(private readonly channel: Channel) {}
 
+  get isEmpty(): boolean {
+    return this.messages.length === 0;
+  }
+
   enqueueMessage(payload: Uint8Array, onAcknowledged?: () => void): void {
     this.messages.push({ remainingPayload: payload, onAcknowledged });
     this.byteCount += payload.length;
   }
 
-  takeFragment(): OutgoingFragment | null {
+  takeFragment(maxPayloadBytes: number): OutgoingFragment {
     const message = this.messages[0];
-    if (!message) return null;
-    const payload = message.remainingPayload.subarray(0, MAX_FRAGMENT_PAYLOAD_BYTES);
+    if (!message) throw new RangeError(`The ${this.channel} queue is empty`);
+    const payload = message.remainingPayload.subarray(0, maxPayloadBytes);
     message.remainingPayload = message.remainingPayload.subarray(payload.length);
     this.byteCount -= payload.length;
     if (message.remainingPayload.length > 0) return { type: this.channel, isFinal: false, payload };

@@ -1,0 +1,105 @@
+import type { Size } from '@remote-mac/protocol';
+
+import { getBandRows, type Plane } from './video-frames';
+
+/** A segment is 64 pixels of one row: narrow enough to match beside a sidebar that does not scroll. */
+const SEGMENT_WIDTH = 64;
+const PIXELS_PER_WORD = 4;
+const WORDS_PER_SEGMENT = SEGMENT_WIDTH / PIXELS_PER_WORD;
+const ROW_SAMPLING_INTERVAL = 4;
+/** A steeper edge costs few more bits. */
+const MAX_EDGE_CONTRAST = 64;
+const HASH_MULTIPLIER = 0x9e3779b1;
+/** The table is lossy; this many slots per segment make a collision rare. */
+const SLOTS_PER_SEGMENT = 8;
+
+/**
+ * Measures detail, the summed contrast of horizontal luma edges, which is about proportional to the
+ * coded size. An encoded frame cannot be discarded, so its size has to be predicted.
+ */
+export class DetailMeter {
+  private readonly words: Int32Array;
+  private readonly columnCount: number;
+  private readonly segmentHashes: Int32Array;
+  private readonly previousHashTable: Int32Array;
+  private readonly slotShift: number;
+
+  /** `luma` is the plane that the caller updates in place. */
+  constructor(
+    private readonly luma: Plane,
+    private readonly size: Size,
+  ) {
+    const { buffer, byteOffset, length } = luma.bytes;
+    this.words = new Int32Array(buffer, byteOffset, length / PIXELS_PER_WORD);
+    this.columnCount = Math.floor(size.width / SEGMENT_WIDTH);
+    this.segmentHashes = new Int32Array(this.columnCount * size.height);
+    const slotBits = Math.ceil(Math.log2((this.segmentHashes.length + 1) * SLOTS_PER_SEGMENT));
+    this.previousHashTable = new Int32Array(2 ** slotBits);
+    this.slotShift = 32 - slotBits;
+  }
+
+  /** All the detail of one band. */
+  measureBand(bandIndex: number): number {
+    const { top, bottom } = getBandRows(bandIndex, this.size.height);
+    let detail = 0;
+    for (let row = top; row < bottom; row += ROW_SAMPLING_INTERVAL) {
+      detail += this.measureEdges(row * this.luma.stride, this.size.width);
+    }
+    return detail * ROW_SAMPLING_INTERVAL;
+  }
+
+  /** The detail that did not merely scroll. Call it once per picture, with the bands that changed. */
+  measureNewDetail(changedBands: readonly number[]): number {
+    const bandRows = changedBands.map((bandIndex) => getBandRows(bandIndex, this.size.height));
+    this.previousHashTable.fill(0);
+    for (const { top, bottom } of bandRows) this.indexPreviousRows(top, bottom);
+
+    let detail = 0;
+    for (const { top, bottom } of bandRows) {
+      for (let row = top; row < bottom; row += 1) this.hashRow(row);
+      for (let row = top; row < bottom; row += ROW_SAMPLING_INTERVAL) {
+        detail += this.measureNewSegments(row);
+      }
+    }
+    return detail * ROW_SAMPLING_INTERVAL;
+  }
+
+  private indexPreviousRows(top: number, bottom: number): void {
+    for (let index = top * this.columnCount; index < bottom * this.columnCount; index += 1) {
+      const hash = this.segmentHashes[index] ?? 0;
+      this.previousHashTable[hash >>> this.slotShift] = hash;
+    }
+  }
+
+  private hashRow(row: number): void {
+    const { words, columnCount } = this;
+    let wordIndex = (row * this.luma.stride) / PIXELS_PER_WORD;
+    for (let column = 0; column < columnCount; column += 1) {
+      let hash = column;
+      for (const end = wordIndex + WORDS_PER_SEGMENT; wordIndex < end; wordIndex += 1) {
+        hash = Math.imul(hash ^ (words[wordIndex] ?? 0), HASH_MULTIPLIER);
+      }
+      this.segmentHashes[row * columnCount + column] = hash;
+    }
+  }
+
+  private measureNewSegments(row: number): number {
+    let detail = 0;
+    for (let column = 0; column < this.columnCount; column += 1) {
+      const hash = this.segmentHashes[row * this.columnCount + column] ?? 0;
+      if (this.previousHashTable[hash >>> this.slotShift] === hash) continue;
+      detail += this.measureEdges(row * this.luma.stride + column * SEGMENT_WIDTH, SEGMENT_WIDTH);
+    }
+    return detail;
+  }
+
+  private measureEdges(offset: number, pixelCount: number): number {
+    const { bytes } = this.luma;
+    let detail = 0;
+    for (let index = offset + 1; index < offset + pixelCount; index += 1) {
+      const contrast = Math.abs((bytes[index] ?? 0) - (bytes[index - 1] ?? 0));
+      detail += Math.min(contrast, MAX_EDGE_CONTRAST);
+    }
+    return detail;
+  }
+}

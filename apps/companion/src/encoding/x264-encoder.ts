@@ -1,0 +1,149 @@
+import type { Size } from '@remote-mac/protocol';
+import {
+  AV_FRAME_DATA_REGIONS_OF_INTEREST,
+  AV_FRAME_DATA_VIDEO_HINT,
+  AV_LOG_ERROR,
+  AV_PICTURE_TYPE_I,
+  AV_PICTURE_TYPE_NONE,
+  AV_PIX_FMT_YUV420P,
+  AV_VIDEO_HINT_TYPE_CHANGED,
+  AVCOL_PRI_BT709,
+  AVCOL_RANGE_MPEG,
+  AVCOL_SPC_BT709,
+  AVCOL_TRC_IEC61966_2_1,
+  FF_ENCODER_LIBX264,
+} from 'node-av/constants';
+import { Codec, CodecContext, FFmpegError, Log, Packet, Rational, type Frame } from 'node-av/lib';
+
+import type { RowRange } from './picture-source';
+import { getBandRows, THREAD_COUNT } from './video-frames';
+
+const NOMINAL_FRAMES_PER_SECOND = 60;
+
+const X264_PARAMETERS = [
+  'keyint=infinite',
+  'scenecut=0',
+  // These make CRF a constant quantizer. Unlike `qp`, CRF can change on an open encoder.
+  'qcomp=1',
+  'ipratio=1',
+  'qpmax=51',
+  // Regions of interest need adaptive quantization, which a strength of 0 would switch off.
+  'aq-mode=1',
+  'aq-strength=0.001',
+  // The default search loses scroll steps above 37 pixels.
+  'me=umh',
+  'merange=128',
+  'cabac=1',
+  'deadzone-inter=11',
+  `threads=${THREAD_COUNT}`,
+  `lookahead-threads=${THREAD_COUNT}`,
+];
+
+// The sizes of FFmpeg's AVRegionOfInterest, AVVideoHint and AVVideoRect on a 64-bit system.
+const REGION_BYTES = 28;
+const HINT_HEADER_BYTES = 32;
+const HINT_RECT_BYTES = 16;
+
+export interface PictureCoding {
+  quantizer: number;
+  isKeyframe: boolean;
+  /** The bands to code, ascending. The decoder keeps its pixels in the others. */
+  bands: readonly number[];
+}
+
+/** libx264 without delay: each picture yields its access unit. */
+export class X264Encoder {
+  private readonly context = new CodecContext();
+  private readonly packet = new Packet();
+  private frameCount = 0n;
+
+  constructor(private readonly size: Size) {
+    Log.setLevel(AV_LOG_ERROR);
+    const codec = Codec.findEncoderByName(FF_ENCODER_LIBX264);
+    const { context } = this;
+    context.allocContext3(codec);
+    context.width = size.width;
+    context.height = size.height;
+    context.pixelFormat = AV_PIX_FMT_YUV420P;
+    context.timeBase = new Rational(1, NOMINAL_FRAMES_PER_SECOND);
+    context.colorPrimaries = AVCOL_PRI_BT709;
+    context.colorTrc = AVCOL_TRC_IEC61966_2_1;
+    context.colorSpace = AVCOL_SPC_BT709;
+    context.colorRange = AVCOL_RANGE_MPEG;
+    // Passing these to open2Sync as a Dictionary corrupts the heap in node-av 6.1.
+    context.setOption('preset', 'ultrafast');
+    context.setOption('tune', 'zerolatency');
+    context.setOption('forced-idr', '1');
+    context.setOption('mb_info', '1');
+    context.setOption('x264-params', X264_PARAMETERS.join(':'));
+    FFmpegError.throwIfError(context.open2Sync(codec), 'Opening libx264');
+    this.packet.alloc();
+  }
+
+  /** One call at a time. `frame` must not change until the promise settles. */
+  async encodePicture(frame: Frame, coding: PictureCoding): Promise<Uint8Array> {
+    this.context.setOption('crf', String(coding.quantizer));
+    frame.pts = this.frameCount;
+    this.frameCount += 1n;
+    frame.pictType = coding.isKeyframe ? AV_PICTURE_TYPE_I : AV_PICTURE_TYPE_NONE;
+    const codedRows = coding.bands.map((bandIndex) => getBandRows(bandIndex, this.size.height));
+    this.attachRegions(frame, codedRows);
+    this.attachChangeHint(frame, codedRows);
+
+    FFmpegError.throwIfError(await this.context.sendFrame(frame), 'Encoding a picture');
+    FFmpegError.throwIfError(this.context.receivePacketSync(this.packet), 'Reading a packet');
+    const { data } = this.packet;
+    if (!data) throw new Error('libx264 returned an empty packet');
+    return data;
+  }
+
+  close(): void {
+    this.context.freeContext();
+    this.packet.free();
+  }
+
+  /** libx264 skips an unchanged macroblock only if its quantizer is no finer than the last one. */
+  private attachRegions(frame: Frame, codedRows: readonly RowRange[]): void {
+    // The first region that holds a macroblock applies. An offset of 1 is the coarsest quantizer.
+    const regions = [
+      ...codedRows.map((rows) => ({ ...rows, offset: 0 })),
+      { top: 0, bottom: this.size.height, offset: 1 },
+    ];
+    frame.removeSideData(AV_FRAME_DATA_REGIONS_OF_INTEREST);
+    const bytes = frame.newSideData(
+      AV_FRAME_DATA_REGIONS_OF_INTEREST,
+      regions.length * REGION_BYTES,
+    );
+    new Int32Array(bytes.buffer, bytes.byteOffset).set(
+      // self_size, top, bottom, left, right, qoffset.num, qoffset.den
+      regions.flatMap(({ top, bottom, offset }) => [
+        REGION_BYTES,
+        top,
+        bottom,
+        0,
+        this.size.width,
+        offset,
+        1,
+      ]),
+    );
+  }
+
+  private attachChangeHint(frame: Frame, codedRows: readonly RowRange[]): void {
+    frame.removeSideData(AV_FRAME_DATA_VIDEO_HINT);
+    const { buffer, byteOffset } = frame.newSideData(
+      AV_FRAME_DATA_VIDEO_HINT,
+      HINT_HEADER_BYTES + codedRows.length * HINT_RECT_BYTES,
+    );
+    // nb_rects, rect_offset, rect_size, type; then x, y, width and height of each rectangle.
+    const header = [
+      codedRows.length,
+      HINT_HEADER_BYTES,
+      HINT_RECT_BYTES,
+      AV_VIDEO_HINT_TYPE_CHANGED,
+    ];
+    new BigUint64Array(buffer, byteOffset, header.length).set(header.map(BigInt));
+    new Uint32Array(buffer, byteOffset + HINT_HEADER_BYTES).set(
+      codedRows.flatMap(({ top, bottom }) => [0, top, this.size.width, bottom - top]),
+    );
+  }
+}
