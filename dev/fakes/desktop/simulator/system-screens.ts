@@ -19,7 +19,7 @@ export function getHomeIconRect(index: number): Rect {
 }
 
 export function drawHomeScreen(context: Context, screenSize: Size): void {
-  const wallpaperWidth = Math.max(screenSize.width, screenSize.height * 2);
+  const wallpaperWidth = Math.max(screenSize.width, screenSize.height);
   drawLandscape(context, { x: 0, y: 0, width: wallpaperWidth, height: screenSize.height }, 0, 225);
   HOME_APPS.forEach(({ name, icon }, index) => {
     const rect = getHomeIconRect(index);

@@ -1,0 +1,58 @@
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import type { WebSocket } from 'ws';
+import { z } from 'zod';
+
+import type { Companion } from '../companion';
+import { StorageError } from '../storage/storage-error';
+import { adminCommandSchema, runAdminCommand } from './admin-command';
+
+/** A window that falls further behind is disconnected. It reconnects and gets the latest state. */
+const MAX_BUFFERED_BYTES = 1024 * 1024;
+
+export function addAdminRoutes(
+  server: FastifyInstance,
+  companion: Companion,
+  logger: Logger,
+): void {
+  const offerSockets = new Set<WebSocket>();
+
+  server.get('/ping', (_request, reply) => reply.code(204).send());
+  server.get('/history', () => companion.listHistory());
+
+  server.get('/state', { websocket: true }, (socket) => {
+    const sendState = () => {
+      if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+      else socket.send(JSON.stringify(companion.getState()));
+    };
+    socket.once('close', companion.subscribe(sendState));
+    sendState();
+  });
+
+  // The Pair page holds this socket open, so its code ends however the page goes away.
+  server.get('/offer', { websocket: true }, (socket) => {
+    offerSockets.add(socket);
+    // A second code would still suspend the stream after the pending phone is approved.
+    if (!companion.getState().approval) companion.createOffer();
+    socket.once('close', () => {
+      offerSockets.delete(socket);
+      if (offerSockets.size === 0) companion.cancelOffer();
+    });
+  });
+
+  server.post('/commands', async (request, reply) => {
+    const { data: command, error } = adminCommandSchema.safeParse(request.body);
+    if (!command) return reply.code(400).send({ message: z.prettifyError(error) });
+    try {
+      await runAdminCommand(companion, command);
+      return await reply.code(204).send();
+    } catch (commandError) {
+      logger.error({ err: commandError, command: command.type }, 'Admin command failed');
+      const message =
+        commandError instanceof StorageError
+          ? commandError.message
+          : 'That didn’t work. Try again.';
+      return reply.code(500).send({ message });
+    }
+  });
+}
