@@ -1,6 +1,7 @@
 import type { CancelTimer, Clock, InputMessage, Modifier, NamedKey } from '@remote-mac/protocol';
 import { proxy } from 'valtio/vanilla';
 
+import type { Unsubscribe } from '../client-services';
 import type { TextEdit } from './compute-text-edit';
 import { InputField } from './input-field';
 import { MODIFIERS, type ModifierState } from './modifiers';
@@ -14,13 +15,11 @@ const NEXT_MODIFIER_STATE: Record<ModifierState, ModifierState> = {
   locked: 'off',
 };
 
-export interface InputComposerOptions {
+interface InputComposerOptions {
   clock: Clock;
   /** True on iOS, whose keyboard curls typed quotes. */
   hasSmartQuotes: boolean;
   sendInput(message: InputMessage): void;
-  /** Sets the native field's text. It is called synchronously, as a controlled input requires. */
-  setFieldValue(value: string): void;
 }
 
 /** The named key that `edit` stands for, if it is one. */
@@ -40,20 +39,29 @@ export class InputComposer {
     shift: 'off',
   });
   private field = new InputField();
+  private setFieldValue: ((value: string) => void) | null = null;
   private cancelRepeatTimer: CancelTimer | null = null;
 
   constructor(private readonly options: InputComposerOptions) {}
 
-  /** Starts over for a newly mounted field. */
-  attachField(): void {
+  /**
+   * Starts with an empty baseline. `setFieldValue` sets the native field's text, and is called
+   * synchronously, as a controlled input requires. Detaching also switches the modifiers off.
+   */
+  attachField(setFieldValue: (value: string) => void): Unsubscribe {
     this.field = new InputField();
-    this.options.setFieldValue(this.field.value);
+    this.setFieldValue = setFieldValue;
+    setFieldValue(this.field.value);
+    return () => {
+      this.setFieldValue = null;
+      this.resetInput();
+    };
   }
 
   handleFieldChange(fieldText: string): void {
     const edit = this.field.applyChange(fieldText);
     this.sendEdit(this.options.hasSmartQuotes ? revertSmartQuote(edit) : edit);
-    this.options.setFieldValue(this.field.value);
+    this.setFieldValue?.(this.field.value);
   }
 
   /** `key` is a `NamedKey` or one character. */
@@ -92,17 +100,16 @@ export class InputComposer {
     this.resetBaseline();
   }
 
-  /** Call when something else may have moved the host's caret, such as a menu command. */
-  resetBaseline(): void {
-    this.field.resetBaseline();
-    this.options.setFieldValue(this.field.value);
-  }
-
   /** Stops a repeating key, switches every modifier off and resets the baseline. */
   resetInput(): void {
     this.stopKeyRepeat();
     for (const modifier of MODIFIERS) this.modifiers[modifier] = 'off';
     this.resetBaseline();
+  }
+
+  private resetBaseline(): void {
+    this.field.resetBaseline();
+    this.setFieldValue?.(this.field.value);
   }
 
   private sendEdit(edit: TextEdit): void {

@@ -1,6 +1,6 @@
 export * from './compute-scale';
 export * from './content-rect';
 export * from './minimap';
-export * from './reveal';
+export * from './view-planner';
 export * from './view-transform';
 export * from './zoom';

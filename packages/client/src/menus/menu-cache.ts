@@ -12,7 +12,7 @@ export interface MenuListing {
 
 interface AppMenusState {
   /** The latest listing. It stays while a refresh is in flight or has failed. */
-  listing: MenuListing | null;
+  listing: ReturnType<typeof ref<MenuListing>> | null;
   status: 'loading' | 'loaded' | 'failed';
   /** Most recent first. */
   recentIds: string[];

@@ -1,0 +1,112 @@
+import type { Session, SessionEnd } from '@remote-mac/client';
+import Pause from 'lucide-react-native/icons/pause';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useEffect, useEffectEvent, useSyncExternalStore, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSnapshot } from 'valtio';
+
+import { useServices } from '../../../contexts';
+import { BlockingState } from '../../../ui/blocking-state';
+import { Button } from '../../../ui/button';
+import { IconTile } from '../../../ui/icon-tile';
+import { BLOCKER_PROBLEMS, type Problem } from '../../../ui/problems';
+import { useColors } from '../../../ui/theme';
+import { describeEnd } from './describe-end';
+import { ProgressCard } from './progress-card';
+
+interface Actions {
+  onReconnect(): void;
+  onExit(): void;
+  onDisconnect(): void;
+}
+
+/** Covers the window whenever it is not live. */
+export function StatusOverlay({ session, ...actions }: Actions & { session: Session }) {
+  const { appState } = useServices();
+  const { status, window } = useSnapshot(session.state);
+  const isAppActive = useSyncExternalStore(
+    (listener) => appState.subscribe(listener),
+    () => appState.getState() === 'active',
+  );
+  const disconnectAction = { label: 'Disconnect', onPress: actions.onDisconnect };
+
+  if (status.type === 'ended') return <EndedState {...status} {...actions} />;
+  // iOS shows the app switcher while the app is only inactive and the stream still runs.
+  if (status.type === 'paused' || !isAppActive) {
+    return (
+      <ProgressCard
+        isOpaque
+        picture={<IconTile icon={Pause} />}
+        title="Paused"
+        message="Come back within 30 seconds to continue."
+      />
+    );
+  }
+  switch (status.type) {
+    case 'streaming':
+      return null;
+    case 'connecting':
+      return (
+        <ProgressCard
+          title="Connecting…"
+          message={`Opening ${window.appName}`}
+          action={{ label: 'Cancel', onPress: actions.onExit }}
+        />
+      );
+    case 'reconnecting':
+      return (
+        <ProgressCard
+          title="Reconnecting…"
+          message={`The connection dropped. Try ${status.attempt} of ${status.maxAttemptCount}.`}
+          action={disconnectAction}
+        />
+      );
+    case 'blocked':
+      return (
+        <ProblemScreen
+          problem={BLOCKER_PROBLEMS[status.blocker]}
+          actions={<Button variant="tinted" {...disconnectAction} />}
+        />
+      );
+  }
+}
+
+interface EndedProps extends Actions {
+  reason: SessionEnd;
+  deviceName?: string;
+}
+
+function EndedState({ reason, deviceName, onReconnect, onExit }: EndedProps) {
+  const services = useServices();
+  const problem = describeEnd(reason, deviceName);
+
+  const handleEnd = useEffectEvent(() => {
+    if (reason === 'windowClosed' || reason === 'expired') onExit();
+    else if (problem) services.playHaptic('error');
+  });
+  useEffect(() => handleEnd(), []);
+
+  if (!problem) return null;
+  const needsPairing = reason === 'revoked' || reason === 'identityChanged';
+  const actions = needsPairing ? (
+    <Button label="Continue" onPress={onExit} />
+  ) : (
+    <>
+      <Button label="Reconnect" icon={RotateCw} onPress={onReconnect} />
+      <Button label="Back to apps" variant="plain" onPress={onExit} />
+    </>
+  );
+  return <ProblemScreen problem={problem} actions={actions} />;
+}
+
+/** Opaque, so that a locked or revoked desktop's last frame is not left on screen. */
+function ProblemScreen({ problem, actions }: { problem: Problem; actions: ReactNode }) {
+  const backgroundColor = useColors().background;
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor, paddingTop: top }]}>
+      <BlockingState {...problem} actions={actions} />
+    </View>
+  );
+}
