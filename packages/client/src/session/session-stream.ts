@@ -92,7 +92,7 @@ export class SessionStream {
     deviceName,
   }: Extract<HostMessage, { t: 'session.ended' }>): Promise<void> {
     // The reply that names this session may be one promise callback behind.
-    await this.lastOpenAttempt;
+    if (this.sessionId === null) await this.lastOpenAttempt;
     if (sessionId === this.sessionId) this.endStream(reason, deviceName);
   }
 
