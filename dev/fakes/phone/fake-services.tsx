@@ -1,4 +1,3 @@
-import type { HostNetwork, SocketCloseReason } from '@remote-mac/client';
 import type { VideoFrame } from '@remote-mac/protocol';
 import { View } from 'react-native';
 
@@ -15,28 +14,12 @@ import type {
   VideoDecoder,
   VideoDecoderListener,
 } from '../../../apps/phone/src/services';
+import { FakeAppState, FakeNetworkStatus } from '../client/fake-device-state';
+import { MemoryNetwork } from '../client/memory-network';
 import { FakeClock } from '../fake-clock';
 import { FakeDiagnostics } from '../fake-diagnostics';
 import { MemoryStorage } from '../memory-storage';
 import { nodeCryptoProvider } from '../node-crypto-provider';
-import { FakeAppState } from './fake-app-state';
-import { FakeNetworkStatus } from './fake-network-status';
-
-/** Opens no socket: every connection fails with `closeReason`. */
-class UnreachableNetwork implements HostNetwork {
-  readonly dialledAddresses: string[] = [];
-  closeReason: SocketCloseReason = 'failed';
-
-  openSocket: HostNetwork['openSocket'] = (ipAddress, _port, listener) => {
-    this.dialledAddresses.push(ipAddress);
-    void Promise.resolve().then(() => listener.onClose(this.closeReason));
-    return { send: () => undefined, close: () => undefined };
-  };
-
-  async resolveName(): Promise<string[]> {
-    return [];
-  }
-}
 
 /** Tests fire `scan` and `unavailable` events on the view with the test id `scanner`. */
 class FakeCamera implements Camera {
@@ -102,7 +85,7 @@ class FakeServices implements Services {
   readonly device = { defaultName: 'Test phone', model: 'iPhone 17 Pro' };
   readonly clock = new FakeClock();
   readonly cryptoProvider = nodeCryptoProvider;
-  readonly network = new UnreachableNetwork();
+  readonly network = new MemoryNetwork();
   readonly networkStatus = new FakeNetworkStatus();
   readonly appState = new FakeAppState();
   readonly secureStorage = new MemoryStorage();
