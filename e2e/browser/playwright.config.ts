@@ -1,0 +1,3 @@
+import { createBrowserConfig } from './support/create-config';
+
+export default createBrowserConfig({ testDir: import.meta.dirname });
