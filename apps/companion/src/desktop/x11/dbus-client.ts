@@ -1,0 +1,108 @@
+import type { EventEmitter } from 'node:events';
+
+import {
+  Message,
+  type MessageBus,
+  MessageFlag,
+  MessageType,
+  sessionBus,
+} from '@jellybrick/dbus-next';
+import pTimeout from 'p-timeout';
+import { z } from 'zod';
+
+import { DesktopError } from '../desktop-error';
+
+const CALL_TIMEOUT_MS = 5_000;
+const variantSchema = z.object({ value: z.unknown() });
+
+export const PROPERTIES_INTERFACE = 'org.freedesktop.DBus.Properties';
+export const BUS_DAEMON: DbusObject = {
+  destination: 'org.freedesktop.DBus',
+  path: '/org/freedesktop/DBus',
+};
+
+export interface DbusObject {
+  destination: string;
+  path: string;
+}
+
+interface DbusMethod {
+  interface: string;
+  member: string;
+  signature?: string;
+  body?: unknown[];
+}
+
+/** A D-Bus connection whose calls time out and whose replies are validated. */
+export class DbusClient {
+  private constructor(private readonly bus: MessageBus) {}
+
+  static async connect(busAddress: string): Promise<DbusClient> {
+    const bus = sessionBus({ busAddress });
+    const connecting = new Promise<void>((resolve, reject) => {
+      bus.once('connect', resolve);
+      // The library's types omit this event. After a later socket error, calls time out.
+      const emitter: EventEmitter = bus;
+      emitter.on('error', reject);
+    });
+    try {
+      await pTimeout(connecting, { milliseconds: CALL_TIMEOUT_MS });
+    } catch (error) {
+      bus.disconnect();
+      throw error;
+    }
+    return new DbusClient(bus);
+  }
+
+  /** Resolves with the reply's first value. Rejects with `DBusError` when the peer does. */
+  async callMethod<Reply>(object: DbusObject, method: DbusMethod, schema: z.ZodType<Reply>) {
+    const reply = await pTimeout(this.bus.call(new Message({ ...object, ...method })), {
+      milliseconds: CALL_TIMEOUT_MS,
+      fallback: () => {
+        throw new DesktopError('TIMEOUT', `No reply to ${method.member} in ${CALL_TIMEOUT_MS} ms`);
+      },
+    });
+    return schema.parse(reply?.body[0]);
+  }
+
+  /** Calls a method without asking for a reply. */
+  sendMethod(object: DbusObject, method: DbusMethod): void {
+    this.bus.send(new Message({ ...object, ...method, flags: MessageFlag.NO_REPLY_EXPECTED }));
+  }
+
+  async readProperty<Value>(
+    object: DbusObject,
+    interfaceName: string,
+    name: string,
+    schema: z.ZodType<Value>,
+  ): Promise<Value> {
+    const method = {
+      interface: PROPERTIES_INTERFACE,
+      member: 'Get',
+      signature: 'ss',
+      body: [interfaceName, name],
+    };
+    const variant = await this.callMethod(object, method, variantSchema);
+    return schema.parse(variant.value);
+  }
+
+  /** Calls `listener` for each signal `member` that `object` emits. */
+  async subscribeToSignal(object: DbusObject, member: string, listener: () => void) {
+    this.bus.on('message', (message) => {
+      const isMatch = message.type === MessageType.SIGNAL && message.path === object.path;
+      if (isMatch && message.member === member) listener();
+    });
+    const rule = `type='signal',sender='${object.destination}',path='${object.path}',member='${member}'`;
+    const method = {
+      interface: BUS_DAEMON.destination,
+      member: 'AddMatch',
+      signature: 's',
+      body: [rule],
+    };
+    await this.callMethod(BUS_DAEMON, method, z.unknown());
+  }
+
+  close(): void {
+    this.bus.disconnect();
+  }
+}

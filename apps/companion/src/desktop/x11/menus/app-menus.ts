@@ -1,0 +1,71 @@
+import type { MenuItemReference, MenuTree } from '../../desktop';
+import { DesktopError } from '../../desktop-error';
+import type { DbusObject } from '../dbus-client';
+import type { ManagedWindow } from '../windows/screen-snapshot';
+import { AccessibilityBus, catchPeerError } from './accessibility-bus';
+import { findMenuBar } from './find-menu-bar';
+import { MenuReader } from './menu-reader';
+
+/** A command may name the previous read while the palette refreshes. The oldest read is dropped. */
+const MAX_REMEMBERED_READS = 4;
+
+/** Reads and runs the menu bars that apps publish through AT-SPI. */
+export class AppMenus {
+  private bus: Promise<AccessibilityBus> | null = null;
+  private generation = 0;
+  private reads: { generation: number; windowId: number; accessibles: DbusObject[] }[] = [];
+
+  constructor(private readonly sessionBusAddress: string | undefined) {}
+
+  async readMenus(window: ManagedWindow, processId: number | null): Promise<MenuTree> {
+    const generation = ++this.generation;
+    const bus = await this.getBus();
+    const reader = new MenuReader(bus);
+    const menuBar = processId === null ? null : await findMenuBar(bus, processId, window);
+    const menus = menuBar ? await reader.readMenuBar(menuBar) : [];
+    const read = { generation, windowId: window.windowId, accessibles: reader.accessibles };
+    this.reads = [...this.reads, read].slice(-MAX_REMEMBERED_READS);
+    return { generation, menus, isTruncated: reader.isTruncated };
+  }
+
+  async runMenuItem(
+    windowId: number,
+    { generation, index, title }: MenuItemReference,
+  ): Promise<void> {
+    const read = this.reads.find(
+      (entry) => entry.generation === generation && entry.windowId === windowId,
+    );
+    const item = read?.accessibles[index];
+    const staleError = new DesktopError(
+      'MENU_ITEM_STALE',
+      `Menu item ${index} of read ${generation} changed`,
+    );
+    if (!item) throw staleError;
+
+    const bus = await this.getBus();
+    const current = await catchPeerError(
+      Promise.all([bus.readSummary(item), bus.readStates(item)]),
+    );
+    if (current?.[0].name !== title) throw staleError;
+    // DoAction reports success for a disabled item.
+    if (!current[1].isEnabled)
+      throw new DesktopError('MENU_ITEM_DISABLED', `Menu item ${index} is disabled`);
+    bus.runAction(item);
+  }
+
+  async close(): Promise<void> {
+    const bus = await this.bus?.catch(() => null);
+    bus?.close();
+  }
+
+  private getBus(): Promise<AccessibilityBus> {
+    if (this.sessionBusAddress === undefined) {
+      throw new DesktopError('UNSUPPORTED', 'Menus need a D-Bus session bus');
+    }
+    this.bus ??= AccessibilityBus.connect(this.sessionBusAddress).catch((error: unknown) => {
+      this.bus = null;
+      throw new DesktopError('UNSUPPORTED', 'The AT-SPI bus is unavailable', { cause: error });
+    });
+    return this.bus;
+  }
+}
