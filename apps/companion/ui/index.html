@@ -5,7 +5,6 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
     <link rel="icon" href="/icon.svg" />
-    <title>Remote Mac</title>
   </head>
   <body>
     <div id="root"></div>

@@ -1,5 +1,6 @@
 import { Link2Off, Power } from 'lucide-react';
 
+import { COMPANION_WINDOW_TITLE } from '../../src/admin/window-title';
 import { useCompanionConnection } from './api/use-companion-connection';
 import { CompanionWindow } from './companion-window';
 import { MessageView } from './components/message-view';
@@ -19,12 +20,19 @@ const DISCONNECTED_MESSAGES = {
 
 export function App() {
   const connection = useCompanionConnection();
-  if (connection.type === 'connecting') return null;
-  if (connection.type === 'connected') return <CompanionWindow state={connection.state} />;
+  const isApprovalPending = connection.type === 'connected' && connection.state.approval !== null;
+  // A background tab shows only its title.
+  const titlePrefix = isApprovalPending ? 'Allow this phone? – ' : '';
   return (
-    <main className="disconnected">
-      <h1 className="visually-hidden">Remote Mac</h1>
-      <MessageView tone="warning" {...DISCONNECTED_MESSAGES[connection.reason]} />
-    </main>
+    <>
+      <title>{titlePrefix + COMPANION_WINDOW_TITLE}</title>
+      {connection.type === 'connected' && <CompanionWindow state={connection.state} />}
+      {connection.type === 'disconnected' && (
+        <main className="disconnected">
+          <h1 className="visually-hidden">{COMPANION_WINDOW_TITLE}</h1>
+          <MessageView tone="warning" {...DISCONNECTED_MESSAGES[connection.reason]} />
+        </main>
+      )}
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import type { CompanionState } from '../../src/companion-state';
 import { postCommand } from './api/admin-api';
@@ -31,11 +31,6 @@ export function CompanionWindow({ state }: { state: CompanionState }) {
   };
   const { approval, storageFailure } = state;
   const PageComponent = PAGE_COMPONENTS[page];
-
-  // A background tab shows only its title.
-  useEffect(() => {
-    document.title = approval ? 'Allow this phone? – Remote Mac' : 'Remote Mac';
-  }, [approval]);
 
   return (
     <div className="window">
