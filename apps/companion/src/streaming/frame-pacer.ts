@@ -8,8 +8,8 @@ const MAX_FRAMES_PER_SECOND = 75;
 const MIN_FRAME_INTERVAL_MS = 1000 / MAX_FRAMES_PER_SECOND;
 /** An app often paints one change in several steps, and the last must not wait for the rate limit. */
 const MAX_BURST_FRAME_COUNT = 4;
-/** Encoding starts this long before the link is idle, since it takes at least as long. */
-const ENCODE_LEAD_MS = 3;
+/** Encoding starts before the link is idle, by the last frame's encoding time up to this. */
+const MAX_ENCODE_LEAD_MS = 10;
 /** Content that has not changed for this long is refined. A shorter gap between updates is motion. */
 const SETTLE_DELAY_MS = 80;
 const KEYFRAME_RETRY_DELAY_MS = 100;
@@ -32,6 +32,7 @@ export class FramePacer {
   private isRefinable = false;
   private isEncoding = false;
   private isStopped = false;
+  private encodeLeadMs = 0;
   private lastUpdateAtMs = -Infinity;
   /** When the frames so far would have ended at `MAX_FRAMES_PER_SECOND`. */
   private rateLimitAtMs = -Infinity;
@@ -73,7 +74,7 @@ export class FramePacer {
     const readyAtMs = this.hasChanged
       ? this.rateLimitAtMs - burstMs
       : Math.max(this.rateLimitAtMs, this.lastUpdateAtMs + SETTLE_DELAY_MS);
-    return Math.max(readyAtMs - nowMs, backlogMs - ENCODE_LEAD_MS);
+    return Math.max(readyAtMs - nowMs, backlogMs - this.encodeLeadMs);
   }
 
   private async sendNextFrame({ bytesPerMs }: LinkEstimate): Promise<void> {
@@ -89,6 +90,8 @@ export class FramePacer {
     this.isEncoding = false;
     if (this.isStopped) return;
 
+    const encodeMs = this.options.clock.getMonotonicMs() - startedAtMs;
+    this.encodeLeadMs = Math.min(encodeMs, MAX_ENCODE_LEAD_MS);
     this.rateLimitAtMs = Math.max(this.rateLimitAtMs, startedAtMs) + MIN_FRAME_INTERVAL_MS;
     if (frame) {
       if (frame.isKeyframe) this.isKeyframeRequested = false;

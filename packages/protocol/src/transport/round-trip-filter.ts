@@ -1,5 +1,5 @@
 /** Old samples expire, because a roaming phone's path can get longer on the same socket. */
-const PERIOD_MS = 2000;
+const PERIOD_MS = 1000;
 
 /** The shortest round trip of the current and the previous period: the path without queueing. */
 export class RoundTripFilter {
@@ -13,12 +13,20 @@ export class RoundTripFilter {
     return minMs === Infinity ? 0 : minMs;
   }
 
-  recordRoundTrip(roundTripMs: number, nowMs: number): void {
+  recordRoundTrip(roundTripMs: number): void {
+    this.currentMinMs = Math.min(this.currentMinMs, roundTripMs);
+  }
+
+  /**
+   * For a fragment that was sent with nothing ahead of it. Only such a sample starts a new period, so
+   * that a long queue is never taken for a long path.
+   */
+  recordIdleRoundTrip(roundTripMs: number, nowMs: number): void {
     if (nowMs - this.periodStartMs >= PERIOD_MS) {
       this.periodStartMs = nowMs;
       this.previousMinMs = this.currentMinMs;
       this.currentMinMs = Infinity;
     }
-    this.currentMinMs = Math.min(this.currentMinMs, roundTripMs);
+    this.recordRoundTrip(roundTripMs);
   }
 }

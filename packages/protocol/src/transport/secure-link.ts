@@ -66,8 +66,11 @@ export class SecureLink {
   constructor(private readonly options: SecureLinkOptions) {
     this.sendWindow = new SendWindow(options.clock);
     this.heartbeat = new Heartbeat(options.clock, {
-      sendPing: (pingId) => this.writeCounter('ping', pingId),
-      onRoundTrip: (roundTripMs) => this.sendWindow.recordRoundTrip(roundTripMs),
+      sendPing: (pingId) => {
+        this.sendWindow.recordPing();
+        this.writeCounter('ping', pingId);
+      },
+      onRoundTrip: (roundTripMs) => this.sendWindow.recordPong(roundTripMs),
       onTimeout: () => this.failLink({ type: 'heartbeatTimeout' }),
     });
     this.heartbeat.start();

@@ -2,14 +2,15 @@ import type { Clock } from '../clock';
 import { MAX_FRAGMENT_PAYLOAD_BYTES } from '../limits';
 import { ProtocolError } from '../protocol-error';
 import { BandwidthEstimator } from './bandwidth-estimator';
+import { MedianFilter } from './median-filter';
 import { RoundTripFilter } from './round-trip-filter';
 
 /** Fragments are paced so that at most this much waits at the slowest hop, plus one fragment. */
 const MAX_BACKLOG_MS = 25;
 /** Bytes in flight cover the round trip and this much jitter. Later than that, the link has stalled. */
 const JITTER_ALLOWANCE_MS = 50;
-/** A control message waits for one whole fragment, so fragments shrink on a slow link. */
-const MAX_FRAGMENT_DURATION_MS = 10;
+/** Fragments shrink on a slow link, so that a frame has several whose spacing can be measured. */
+const MAX_FRAGMENT_DURATION_MS = 3;
 const MIN_FRAGMENT_BYTES = 1024;
 // Before the first measurement: 65 ms at 1 Mbit/s, in enough fragments to measure their spacing.
 const INITIAL_WINDOW_BYTES = 8 * 1024;
@@ -19,10 +20,20 @@ const MAX_WINDOW_BYTES = 4 * 1024 * 1024;
 const FRAGMENT_OVERHEAD_BYTES = 21;
 /** Clocks and event loops do not resolve a shorter transfer. */
 const TIMING_RESOLUTION_MS = 1;
+/** A fragment behind at least this backlog that arrives early shows that the link is faster. */
+const MIN_PROBE_BACKLOG_MS = 8;
+const PROBE_GAIN = 1.25;
+/** A larger typical delay is a queue or a longer path. */
+const MAX_JITTER_MS = 10;
 
 interface UnacknowledgedFragment {
   byteCount: number;
   sentAtMs: number;
+  wasLinkIdle: boolean;
+  /** Estimated, including this fragment. */
+  backlogMs: number;
+  /** The estimate when it was sent. */
+  bytesPerMs: number;
   onAcknowledged?: () => void;
 }
 
@@ -31,6 +42,9 @@ export class SendWindow {
   private readonly bandwidth = new BandwidthEstimator();
   private readonly roundTrips = new RoundTripFilter();
   private readonly fragments: UnacknowledgedFragment[] = [];
+  /** How much longer than the minimum a ping takes. */
+  private readonly jitter = new MedianFilter();
+  private backlogAtPingMs = 0;
   private acknowledgedCount = 0;
   private lastAcknowledgedAtMs = -Infinity;
   private bytesInFlight = 0;
@@ -57,26 +71,45 @@ export class SendWindow {
   getBacklogMs(): number {
     const nowMs = this.clock.getMonotonicMs();
     const { minRoundTripMs } = this.roundTrips;
+    const oldest = this.fragments[0];
+    if (!oldest) return 0;
+    const overdueMs = nowMs - (oldest.sentAtMs + oldest.backlogMs + minRoundTripMs);
+    // The link has stalled or slowed, so the estimate is void. Expect the delay to last as long again.
+    if (overdueMs > JITTER_ALLOWANCE_MS) return overdueMs;
+
     // A fragment leaves the slowest hop one round trip before its acknowledgement arrives.
     let idleAtMs = this.lastAcknowledgedAtMs - minRoundTripMs;
-    let overdueMs: number | null = null;
     for (const { sentAtMs, byteCount } of this.fragments) {
       idleAtMs = Math.max(idleAtMs, sentAtMs) + byteCount / this.bytesPerMs;
-      overdueMs ??= nowMs - (idleAtMs + minRoundTripMs);
     }
-    // A stall is expected to last as long again.
-    const stallMs = (overdueMs ?? 0) > JITTER_ALLOWANCE_MS ? (overdueMs ?? 0) : 0;
-    return Math.max(idleAtMs - nowMs, stallMs, 0);
+    return Math.max(idleAtMs - nowMs, 0);
   }
 
   recordSend(payloadBytes: number, onAcknowledged?: () => void): void {
     const byteCount = payloadBytes + FRAGMENT_OVERHEAD_BYTES;
     this.bytesInFlight += byteCount;
-    this.fragments.push({ byteCount, sentAtMs: this.clock.getMonotonicMs(), onAcknowledged });
+    const sentAtMs = this.clock.getMonotonicMs();
+    const wasLinkIdle = this.fragments.length === 0;
+    const { bytesPerMs } = this;
+    const backlogMs = this.getBacklogMs() + byteCount / bytesPerMs;
+    this.fragments.push({
+      byteCount,
+      sentAtMs,
+      wasLinkIdle,
+      backlogMs,
+      bytesPerMs,
+      onAcknowledged,
+    });
   }
 
-  recordRoundTrip(roundTripMs: number): void {
-    this.roundTrips.recordRoundTrip(roundTripMs, this.clock.getMonotonicMs());
+  recordPing(): void {
+    this.backlogAtPingMs = this.getBacklogMs();
+  }
+
+  recordPong(roundTripMs: number): void {
+    this.roundTrips.recordRoundTrip(roundTripMs);
+    const expectedMs = this.roundTrips.minRoundTripMs + this.backlogAtPingMs;
+    this.jitter.recordSample(Math.max(0, roundTripMs - expectedMs));
   }
 
   /** `receivedCount` is the peer's total of video and bulk fragments, modulo 2^32. */
@@ -99,18 +132,30 @@ export class SendWindow {
     return Math.min(this.bytesPerMs * durationMs, MAX_WINDOW_BYTES);
   }
 
-  private recordDelivery({ byteCount, sentAtMs }: UnacknowledgedFragment): void {
+  private recordDelivery(fragment: UnacknowledgedFragment): void {
     const nowMs = this.clock.getMonotonicMs();
-    this.bytesInFlight -= byteCount;
-    this.recordRoundTrip(nowMs - sentAtMs);
-
-    const earliestAtMs = sentAtMs + this.roundTrips.minRoundTripMs;
-    if (this.lastAcknowledgedAtMs >= earliestAtMs - TIMING_RESOLUTION_MS) {
-      // It waited behind its predecessor, so the gap between their acknowledgements is its transfer.
-      this.bandwidth.recordTransfer(byteCount, nowMs - this.lastAcknowledgedAtMs);
-    } else {
-      this.bandwidth.recordLowerBound(byteCount, nowMs - earliestAtMs + TIMING_RESOLUTION_MS);
-    }
+    const roundTripMs = nowMs - fragment.sentAtMs;
+    if (fragment.wasLinkIdle) this.roundTrips.recordIdleRoundTrip(roundTripMs, nowMs);
+    else this.roundTrips.recordRoundTrip(roundTripMs);
+    this.measureBandwidth(fragment, nowMs);
+    this.bytesInFlight -= fragment.byteCount;
     this.lastAcknowledgedAtMs = nowMs;
+  }
+
+  /** Delays that jitter can explain never lower the estimate, or smaller frames would lower it again. */
+  private measureBandwidth(fragment: UnacknowledgedFragment, nowMs: number): void {
+    const { byteCount, sentAtMs, backlogMs, bytesPerMs } = fragment;
+    const jitterMs = Math.min(this.jitter.median ?? 0, MAX_JITTER_MS);
+    const unqueuedAtMs = sentAtMs + this.roundTrips.minRoundTripMs + jitterMs;
+
+    if (this.lastAcknowledgedAtMs >= unqueuedAtMs + 2 * jitterMs - TIMING_RESOLUTION_MS) {
+      // It waited behind its predecessor, so the gap between their acknowledgements is its transfer.
+      this.bandwidth.recordTransfer(byteCount, nowMs - this.lastAcknowledgedAtMs, jitterMs);
+    } else if (
+      backlogMs >= MIN_PROBE_BACKLOG_MS &&
+      (nowMs - unqueuedAtMs) * PROBE_GAIN < backlogMs
+    ) {
+      this.bandwidth.recordTransfer(byteCount, byteCount / (bytesPerMs * PROBE_GAIN), jitterMs);
+    }
   }
 }
