@@ -69,14 +69,17 @@ export class RemoteMouse {
   /** Stays inside the content, so that nothing is dropped on another app's window. */
   dragTo(point: Point, sample: TouchSample): void {
     if (!this.dragPoint) return;
-    this.dragPoint = clampToRect(sample.contentRect, point);
-    this.output.sendInput(createPointerMessage('move', this.dragPoint));
-    this.showFeedback('drag', this.dragPoint, sample);
+    const dragPoint = clampToRect(sample.contentRect, point);
+    this.dragPoint = dragPoint;
+    this.output.sendInput(createPointerMessage('move', dragPoint));
+    this.showFeedback('drag', dragPoint, sample);
   }
 
   releaseButton(): void {
-    if (this.dragPoint) this.output.sendInput(createPointerMessage('up', this.dragPoint));
+    // Cleared first: a message that cannot be sent cancels the gesture, which calls this again.
+    const point = this.dragPoint;
     this.dragPoint = null;
+    if (point) this.output.sendInput(createPointerMessage('up', point));
   }
 
   /** `fingerPosition` is in viewport points. */

@@ -63,8 +63,8 @@ export class Scroller {
       // The integral of the decaying velocity, so that a late timer does not change the distance.
       const decay = VELOCITY_DECAY_PER_MS ** (this.clock.getMonotonicMs() - startMs);
       const effectiveMs = (decay - 1) / Math.log(VELOCITY_DECAY_PER_MS);
-      this.sendDelta(velocity.x * effectiveMs, velocity.y * effectiveMs);
       this.scheduleMomentum({ x: velocity.x * decay, y: velocity.y * decay });
+      this.sendDelta(velocity.x * effectiveMs, velocity.y * effectiveMs);
     });
   }
 

@@ -1,7 +1,7 @@
 import type { Session, SessionEnd } from '@remote-mac/client';
 import Pause from 'lucide-react-native/icons/pause';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useEffect, useEffectEvent, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
@@ -12,6 +12,7 @@ import { Button } from '../../../ui/button';
 import { IconTile } from '../../../ui/icon-tile';
 import { BLOCKER_PROBLEMS, type Problem } from '../../../ui/problems';
 import { useColors } from '../../../ui/theme';
+import { useAppState } from '../../../use-app-state';
 import { describeEnd } from './describe-end';
 import { ProgressCard } from './progress-card';
 
@@ -23,12 +24,8 @@ interface Actions {
 
 /** Covers the window whenever it is not live. */
 export function StatusOverlay({ session, ...actions }: Actions & { session: Session }) {
-  const { appState } = useServices();
   const { status, window } = useSnapshot(session.state);
-  const isAppActive = useSyncExternalStore(
-    (listener) => appState.subscribe(listener),
-    () => appState.getState() === 'active',
-  );
+  const isAppActive = useAppState() === 'active';
   const disconnectAction = { label: 'Disconnect', onPress: actions.onDisconnect };
 
   if (status.type === 'ended') return <EndedState {...status} {...actions} />;

@@ -12,13 +12,14 @@ export function useVideoDecoder(session: Session, { width, height }: Size): Vide
   const [decoder, setDecoder] = useState<VideoDecoder | null>(null);
 
   const attachDecoder = useEffectEvent((sink: VideoDecoder) => {
-    setDecoder(sink);
     session.attachDisplay({ sink, viewportSize: { width, height }, pixelRatio: PixelRatio.get() });
   });
 
   useEffect(() => {
     const sink = services.createVideoDecoder({ onKeyframeNeeded: () => session.requestKeyframe() });
     attachDecoder(sink);
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- a render cannot own a native object
+    setDecoder(sink);
     return () => sink.release();
   }, [services, session]);
 
