@@ -106,3 +106,13 @@ export class DbusClient {
     this.bus.disconnect();
   }
 }
+
+/** Resolves with null when the peer answers with an error, as for an object that no longer exists. */
+export async function catchPeerError<Value>(promise: Promise<Value>): Promise<Value | null> {
+  try {
+    return await promise;
+  } catch (error) {
+    if (error instanceof DBusError) return null;
+    throw error;
+  }
+}

@@ -33,7 +33,7 @@ import { Pointer } from './input/pointer';
 import { resetInput } from './input/reset-input';
 import type { LoginSession } from './login-session';
 import { AppMenus } from './menus/app-menus';
-import { convertToPixels, convertToPoints } from './rects';
+import { convertToPixels, convertToPoints } from '../rects';
 import { getEmulatorShortcut } from './windows/android-emulator';
 import { describeWindow } from './windows/describe-window';
 import { readProcessId } from './windows/process-info';

@@ -1,6 +1,6 @@
 import type { Rect } from '@remote-mac/protocol';
 
-import { intersectRects, subtractRect, uniteRects } from '../rects';
+import { intersectRects, subtractRect, uniteRects } from '../../rects';
 import { getStreamedRect } from '../windows/android-emulator';
 import {
   findManagedWindow,

@@ -1,5 +1,5 @@
 import type { EncodedImage } from '../../desktop';
-import { pollUntil } from '../poll-until';
+import { pollUntil } from '../../poll-until';
 import { encodePng } from './encode-png';
 import type { WindowPictureSource } from './window-picture-source';
 

@@ -2,7 +2,7 @@ import { isSameSize, type Size } from '@remote-mac/protocol';
 
 import type { RowRange } from '../../../encoding/picture-source';
 import { NONE, type XConnection } from '../connection/x-connection';
-import { intersectRects, toRelativeRect } from '../rects';
+import { intersectRects, toRelativeRect } from '../../rects';
 import type { CapturePlan } from './capture-plan';
 import type { LayerSet } from './layer-set';
 import { SharedImage } from './shared-image';

@@ -2,7 +2,7 @@ import type { Rect } from '@remote-mac/protocol';
 
 import { catchRequestError } from '../connection/request-tracker';
 import { NONE, type XConnection } from '../connection/x-connection';
-import { intersectRects, toRelativeRect } from '../rects';
+import { intersectRects, toRelativeRect } from '../../rects';
 import { queryTree, readGeometry } from '../windows/read-screen-snapshot';
 import type { TopLevelWindow } from '../windows/screen-snapshot';
 

@@ -6,7 +6,7 @@ import type { XEvent } from 'x11';
 
 import type { Picture, PictureSource, RowRange } from '../../../encoding/picture-source';
 import { XConnection } from '../connection/x-connection';
-import { convertToPoints, toRelativeRect } from '../rects';
+import { convertToPoints, toRelativeRect } from '../../rects';
 import type { ScreenSnapshot } from '../windows/screen-snapshot';
 import { ScreenTracker } from '../windows/screen-tracker';
 import { type CapturePlan, planCapture } from './capture-plan';

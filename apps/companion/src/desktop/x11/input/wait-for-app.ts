@@ -1,6 +1,6 @@
 import { readNumbers } from '../connection/properties';
 import { CURRENT_TIME, type XConnection } from '../connection/x-connection';
-import { pollUntil } from '../poll-until';
+import { pollUntil } from '../../poll-until';
 import { readProcessId, readSleepCount } from '../windows/process-info';
 
 const PING_TIMEOUT_MS = 10_000;

@@ -1,8 +1,14 @@
-import { DBusError, Variant } from '@jellybrick/dbus-next';
+import { Variant } from '@jellybrick/dbus-next';
 import type { Rect } from '@remote-mac/protocol';
 import { z } from 'zod';
 
-import { BUS_DAEMON, DbusClient, type DbusObject, PROPERTIES_INTERFACE } from '../dbus-client';
+import {
+  BUS_DAEMON,
+  catchPeerError,
+  DbusClient,
+  type DbusObject,
+  PROPERTIES_INTERFACE,
+} from '../dbus-client';
 
 const LAUNCHER: DbusObject = { destination: 'org.a11y.Bus', path: '/org/a11y/bus' };
 const REGISTRY_ROOT: DbusObject = {
@@ -136,15 +142,5 @@ export class AccessibilityBus {
       body: [busName],
     };
     return this.client.callMethod(BUS_DAEMON, method, numberSchema);
-  }
-}
-
-/** Resolves with null when the accessible no longer exists, or lacks the interface. */
-export async function catchPeerError<Value>(promise: Promise<Value>): Promise<Value | null> {
-  try {
-    return await promise;
-  } catch (error) {
-    if (error instanceof DBusError) return null;
-    throw error;
   }
 }

@@ -1,7 +1,7 @@
 import type { DesktopWindow } from '../../desktop';
 import { readText } from '../connection/properties';
 import type { XConnection } from '../connection/x-connection';
-import { convertToPoints } from '../rects';
+import { convertToPoints } from '../../rects';
 import { isAndroidEmulator } from './android-emulator';
 import { readExecutablePath, readLaunchEpochMs, readProcessId } from './process-info';
 import type { ManagedWindow } from './screen-snapshot';

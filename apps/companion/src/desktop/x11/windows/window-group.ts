@@ -1,4 +1,4 @@
-import { intersectRects } from '../rects';
+import { intersectRects } from '../../rects';
 import { findManagedWindow, type ScreenSnapshot, type TopLevelWindow } from './screen-snapshot';
 
 /** Bounds the walk along `WM_TRANSIENT_FOR`, which an app can make cyclic. */

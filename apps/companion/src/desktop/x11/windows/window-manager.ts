@@ -4,8 +4,8 @@ import type { Rect } from '@remote-mac/protocol';
 
 import type { AtomName } from '../connection/atoms';
 import { CURRENT_TIME, type XConnection } from '../connection/x-connection';
-import { pollUntil } from '../poll-until';
-import { clampNumber, intersectRects } from '../rects';
+import { pollUntil } from '../../poll-until';
+import { clampNumber, intersectRects } from '../../rects';
 import { getManagedWindow, type ManagedWindow, type ScreenSnapshot } from './screen-snapshot';
 import type { ScreenTracker } from './screen-tracker';
 
