@@ -1,10 +1,13 @@
 import type { EventEmitter } from 'node:events';
 
 import {
+  DBusError,
   Message,
   type MessageBus,
   MessageFlag,
   MessageType,
+  NameFlag,
+  RequestNameReply,
   sessionBus,
 } from '@jellybrick/dbus-next';
 import pTimeout from 'p-timeout';
@@ -100,6 +103,23 @@ export class DbusClient {
       body: [rule],
     };
     await this.callMethod(BUS_DAEMON, method, z.unknown());
+  }
+
+  /** Resolves with false when another client owns `name`. */
+  async acquireName(name: string): Promise<boolean> {
+    const requesting = this.bus.requestName(name, NameFlag.DO_NOT_QUEUE);
+    const reply = await pTimeout(requesting, { milliseconds: CALL_TIMEOUT_MS });
+    return reply === RequestNameReply.PRIMARY_OWNER;
+  }
+
+  /** Calls `handler` for each call of `method`, and sends an empty reply. */
+  serveMethod(method: DbusMethod, handler: () => void): void {
+    this.bus.addMethodHandler((message) => {
+      if (message.interface !== method.interface || message.member !== method.member) return false;
+      handler();
+      this.bus.send(Message.newMethodReturn(message));
+      return true;
+    });
   }
 
   close(): void {

@@ -50,7 +50,7 @@ export interface X11DesktopOptions {
   logger: Logger;
   /** Without it, reading menus rejects with `UNSUPPORTED`. */
   sessionBusAddress?: string;
-  /** Without it, the desktop never reports being locked or asleep. */
+  /** Closed with the desktop. Without it, the desktop never reports being locked or asleep. */
   loginSession?: LoginSession;
   /** A browser window whose title contains this shows the companion, and is out of the phone's reach. */
   companionTitle?: string;
@@ -242,6 +242,7 @@ export class X11Desktop implements Desktop {
     } finally {
       for (const cleanup of this.cleanups.splice(0)) cleanup();
       this.connection.close();
+      this.options.loginSession?.close();
       await this.menus.close();
     }
   }

@@ -1,8 +1,8 @@
 import type { MenuItemReference, MenuTree } from '../../desktop';
 import { DesktopError } from '../../desktop-error';
-import type { DbusObject } from '../dbus-client';
+import { catchPeerError, type DbusObject } from '../dbus-client';
 import type { ManagedWindow } from '../windows/screen-snapshot';
-import { AccessibilityBus, catchPeerError } from './accessibility-bus';
+import { AccessibilityBus } from './accessibility-bus';
 import { findMenuBar } from './find-menu-bar';
 import { MenuReader } from './menu-reader';
 

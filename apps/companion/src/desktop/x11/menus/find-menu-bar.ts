@@ -1,8 +1,8 @@
 import type { Rect } from '@remote-mac/protocol';
 
-import type { DbusObject } from '../dbus-client';
+import { catchPeerError, type DbusObject } from '../dbus-client';
 import type { ManagedWindow } from '../windows/screen-snapshot';
-import { type AccessibilityBus, catchPeerError } from './accessibility-bus';
+import type { AccessibilityBus } from './accessibility-bus';
 
 const ROLE_MENU_BAR = 34;
 const MAX_SEARCH_DEPTH = 12;

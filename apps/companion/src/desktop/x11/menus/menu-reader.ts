@@ -1,8 +1,8 @@
 import { MAX_MENU_ITEM_COUNT } from '@remote-mac/protocol';
 
 import type { MenuNode } from '../../desktop';
-import type { DbusObject } from '../dbus-client';
-import { type AccessibilityBus, catchPeerError } from './accessibility-bus';
+import { catchPeerError, type DbusObject } from '../dbus-client';
+import type { AccessibilityBus } from './accessibility-bus';
 import { formatShortcut } from './format-shortcut';
 
 const ROLE_POPUP_MENU = 41;
