@@ -13,14 +13,14 @@ import { WindowResizer } from './windows/window-resizer';
 const ADDRESS_POLL_INTERVAL_MS = 10_000;
 const HISTORY_PRUNE_INTERVAL_MS = 60 * 60 * 1000;
 
-interface Foundation {
+interface PartDependencies {
   context: Context;
   hostName: string;
   hostStatus: HostStatus;
   records: Records;
 }
 
-export interface Parts extends Foundation {
+export interface Parts extends PartDependencies {
   devices: PairedDevices;
   history: History;
   resizer: WindowResizer;
@@ -29,17 +29,17 @@ export interface Parts extends Foundation {
 }
 
 /** Connects the parts to each other. Nothing runs or is written yet. */
-export function assembleParts(foundation: Foundation): Parts {
-  const { context, hostName, hostStatus, records } = foundation;
+export function assembleParts(dependencies: PartDependencies): Parts {
+  const { context, hostName, hostStatus, records } = dependencies;
   const devices = new PairedDevices(records.devices, context.clock);
   const history = new History(records.history, context.clock);
   const resizer = new WindowResizer(context, records.resizedWindows);
   const sessions = new SessionManager({ context, hostStatus, resizer, history });
   const hub = new ConnectionHub({ context, hostName, hostStatus, devices, sessions });
-  return { ...foundation, devices, history, resizer, sessions, hub };
+  return { ...dependencies, devices, history, resizer, sessions, hub };
 }
 
-/** Follows the desktop, the network and the calendar. Returns a function that stops. */
+/** Starts the subscriptions and the periodic work. The result stops them. */
 export function startWatching({ context, hostStatus, history, resizer, hub }: Parts): () => void {
   const { desktop, clock, logger } = context;
   const refreshStatus = () =>

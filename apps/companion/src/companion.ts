@@ -5,7 +5,7 @@ import type { Desktop } from './desktop/desktop';
 export interface Companion {
   readonly port: number;
   getState(): CompanionState;
-  /** Calls `listener` in a microtask after a change. Returns a function that unsubscribes. */
+  /** Calls `listener` in a microtask after a change. The result unsubscribes. */
   subscribe(listener: () => void): () => void;
 
   /** Replaces the current offer. Video and input are suspended while it is valid. */

@@ -9,7 +9,7 @@ import type { DesktopStatus } from './desktop/desktop';
 import { RefusalError } from './errors';
 
 interface HostStatusEvents {
-  /** Emitted synchronously, so that no input or frame slips past a new blocker. */
+  /** Emitted synchronously, so that no input is injected and no frame is sent after a new blocker. */
   blockerChanged: [];
   addressesChanged: [];
 }

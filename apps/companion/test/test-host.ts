@@ -12,7 +12,7 @@ import { FakeClock } from '../../../dev/fakes/fake-clock';
 import { nodeCryptoProvider } from '../../../dev/fakes/node-crypto-provider';
 import { waitUntil } from '../../../dev/fakes/wait-until';
 
-/** The link and the video pace themselves on the clock, so it creeps forward while a test waits. */
+/** The link and the video pace themselves on the clock, so each poll advances it by this much. */
 const CLOCK_STEP_MS = 1;
 
 /** A low resolution keeps the encoder cheap. */

@@ -19,7 +19,7 @@ import { WebSocket } from 'ws';
 
 import { nodeCryptoProvider } from '../node-crypto-provider';
 
-/** A phone that speaks the protocol message by message, for tests that the real client would pass by. */
+/** A phone that sends single protocol messages, including those that the real client never sends. */
 export class ProtocolPhone {
   readonly messages: HostMessage[] = [];
   readonly channels = new Map<HostMessage, Channel>();

@@ -122,7 +122,7 @@ export class InputInjector {
     try {
       await this.verifyFocus(point);
     } catch (error) {
-      // Passing over a covered spot is no reason to discard the input behind it.
+      // A hover over a covered point is skipped, and the input queued after it still runs.
       if (getErrorCode(error) === 'FOCUS_FAILED') return;
       throw error;
     }

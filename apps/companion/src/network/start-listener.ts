@@ -48,7 +48,7 @@ export async function startListener(options: ListenerOptions): Promise<Listener>
     acceptHandshake(socket, options.handshakeOptions, {
       onIdentified(peer) {
         options.onIdentified(peer);
-        // Anyone can complete a handshake, so a refused socket counts as pending until it is gone.
+        // Anyone can complete a handshake, so a refused socket counts as pending until it closes.
         if (socket.isOpen) pendingHandshakes.removeSocket(tcpSocket);
       },
       onFailure(error) {

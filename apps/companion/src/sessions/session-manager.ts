@@ -159,7 +159,7 @@ export class SessionManager {
     const window = windows.find((candidate) => candidate.windowId === windowId);
     if (!window) throw new RefusalError('WINDOW_NOT_FOUND');
 
-    this.makeRoomForSession(connection, isUserSelection);
+    this.closePreviousSession(connection, isUserSelection);
     const session: Session = new Session({
       resources: this.resources,
       device,
@@ -177,7 +177,7 @@ export class SessionManager {
   }
 
   /** The device's own session keeps its history entry, because it only switches windows. */
-  private makeRoomForSession(connection: PhoneConnection, isUserSelection: boolean): void {
+  private closePreviousSession(connection: PhoneConnection, isUserSelection: boolean): void {
     const { publicKey, displayName } = connection.device;
     if (!this.session) return;
     const isOtherDevice = this.session.device.publicKey !== publicKey;
