@@ -37,7 +37,13 @@ async function startServers(options: DevOptions): Promise<void> {
   checkNodeVersion();
   const databaseUrl = process.env.DATABASE_URL;
   const ports = await assignPorts(options.port, Boolean(databaseUrl));
-  const { windowUrl, devApiUrl } = await startDevCompanion(options, ports, resources);
+  const onDisplayClosed = () => void stopProcess('The X server closed the connection.');
+  const { windowUrl, devApiUrl } = await startDevCompanion(
+    options,
+    ports,
+    resources,
+    onDisplayClosed,
+  );
   const diagnosticsUrl = databaseUrl
     ? await startDiagnostics(databaseUrl, ports.diagnostics)
     : undefined;

@@ -17,13 +17,15 @@ export interface DevPorts {
  * here, before anything starts.
  */
 export async function assignPorts(firstPort: number, hasDiagnostics: boolean): Promise<DevPorts> {
-  const getPort = (offset: number) => (firstPort === 0 ? 0 : firstPort + offset);
+  const assignPort = async (offset: number) =>
+    firstPort === 0 ? 0 : probePort(firstPort + offset);
   return {
-    preview: await probePort(getPort(0)),
-    companionWindow: await probePort(getPort(1)),
-    phoneLink: await probePort(getPort(2)),
-    devApi: await probePort(getPort(3)),
-    diagnostics: hasDiagnostics ? await probePort(getPort(4)) : 0,
+    // Expo cannot be given port 0.
+    preview: await probePort(firstPort),
+    companionWindow: await assignPort(1),
+    phoneLink: await assignPort(2),
+    devApi: await assignPort(3),
+    diagnostics: hasDiagnostics ? await assignPort(4) : 0,
   };
 }
 

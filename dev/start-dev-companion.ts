@@ -5,7 +5,6 @@ import { systemClock } from '@remote-mac/protocol';
 import { pino, type Logger } from 'pino';
 
 import { startAdminServer } from '../apps/companion/src/admin/start-admin-server';
-import { COMPANION_WINDOW_TITLE } from '../apps/companion/src/admin/window-title';
 import type { Desktop } from '../apps/companion/src/desktop/desktop';
 import { listAddresses } from '../apps/companion/src/network/list-addresses';
 import { startCompanion } from '../apps/companion/src/start-companion';
@@ -25,6 +24,7 @@ export async function startDevCompanion(
   options: DevOptions,
   ports: DevPorts,
   resources: ResourceStack,
+  onDisplayClosed: () => void,
 ): Promise<{ windowUrl: string; devApiUrl: string }> {
   if (options.lan && listAddresses().length === 0) {
     throw new Error(
@@ -32,7 +32,9 @@ export async function startDevCompanion(
     );
   }
   const logger = pino({ level: 'warn', base: null }, process.stderr);
-  const desktop = await resources.addResource(openDesktop(options.desktop, logger));
+  const desktop = await resources.addResource(
+    openDesktop(options.desktop, logger, onDisplayClosed),
+  );
   const companion = await resources.addResource(
     startCompanion({
       desktop,
@@ -63,17 +65,13 @@ export async function startDevCompanion(
   return { windowUrl: adminServer.url, devApiUrl: devApi.url };
 }
 
-async function openDesktop(kind: DevOptions['desktop'], logger: Logger): Promise<Desktop> {
+async function openDesktop(
+  kind: DevOptions['desktop'],
+  logger: Logger,
+  onDisconnected: () => void,
+): Promise<Desktop> {
   if (kind === 'fake') return new FakeDesktop({ clock: systemClock });
-  const displayName = process.env.DISPLAY;
-  if (!displayName)
-    throw new Error('DISPLAY is not set. Run this in an X11 session, or omit --desktop x11.');
   // Imported on demand, because it loads libraries that only Linux has.
-  const { X11Desktop } = await import('../apps/companion/src/desktop/x11/x11-desktop');
-  return X11Desktop.open({
-    displayName,
-    logger,
-    sessionBusAddress: process.env.DBUS_SESSION_BUS_ADDRESS,
-    companionTitle: COMPANION_WINDOW_TITLE,
-  });
+  const { openLinuxDesktop } = await import('../apps/companion/src/linux/open-linux-desktop');
+  return openLinuxDesktop({ environment: process.env, logger, onDisconnected });
 }

@@ -30,14 +30,17 @@ export function CompanionWindow({ state }: { state: CompanionState }) {
     sendCommand: (command) => void postCommand(command).then(setCommandFailure),
   };
   const { approval, storageFailure } = state;
+  // The storage notice says the same, and disappears once the save succeeds.
+  if (commandFailure !== null && commandFailure === storageFailure) setCommandFailure(null);
   const PageComponent = PAGE_COMPONENTS[page];
 
   return (
     <div className="window">
       <Sidebar state={state} currentPage={page} openPage={openPage} />
-      <main className="content" key={page}>
+      {/* Focusable, so that the keyboard can scroll it. */}
+      <main className="content" key={page} tabIndex={0}>
         {storageFailure && <Notice tone="danger" text={storageFailure} />}
-        {commandFailure && commandFailure !== storageFailure && (
+        {commandFailure && (
           <Notice tone="danger" text={commandFailure}>
             <Button onClick={() => setCommandFailure(null)}>Dismiss</Button>
           </Notice>

@@ -15,7 +15,7 @@ export function KeepAwakeCard({ state, sendCommand }: PageProps) {
       <Row
         leading={<IconTile icon={Coffee} />}
         title={TITLE}
-        detail="While it’s on power. Your phone can’t reach a Mac that is asleep or locked."
+        detail="While it’s plugged in. Your phone can’t reach a Mac that is asleep or locked."
       >
         <button
           type="button"

@@ -19,7 +19,7 @@ const PERMISSION_TEXTS = {
   accessibility: {
     icon: MousePointerClick,
     titles: { macos: 'Accessibility', linux: 'Input and menus' },
-    purpose: 'Turns your touches into clicks, typing and menu commands.',
+    purpose: 'Turns your touches into clicks and typing.',
   },
 };
 

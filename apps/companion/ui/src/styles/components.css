@@ -51,7 +51,7 @@
   width: 46px;
   padding: 3px;
   border-radius: var(--radius-pill);
-  background: color-mix(in srgb, var(--color-textSecondary) 70%, transparent);
+  background: color-mix(in srgb, var(--color-textSecondary) 60%, transparent);
 
   &::before {
     content: '';
@@ -59,7 +59,7 @@
     width: 22px;
     height: 22px;
     border-radius: 50%;
-    background: var(--color-surface);
+    background: white;
     transition: translate var(--transition-duration);
   }
 
@@ -219,6 +219,16 @@ dialog[open] {
   color: inherit;
   box-shadow: 0 24px 64px rgb(0 0 0 / 30%);
   animation: dialog-enter 200ms ease-out;
+
+  & .message {
+    margin-bottom: var(--space-xs);
+  }
+
+  @media (max-height: 540px) {
+    & .icon-tile {
+      display: none;
+    }
+  }
 
   &::backdrop {
     background: rgb(0 0 0 / 45%);

@@ -78,6 +78,7 @@
   gap: var(--space-lg);
   padding: 28px max(28px, (100% - 760px) / 2);
   overflow-y: auto;
+  outline-offset: -2px;
 
   & > * {
     flex-shrink: 0;
@@ -105,32 +106,39 @@
   color: var(--color-textSecondary);
 }
 
-@media (max-width: 600px) {
+@media (max-width: 780px) {
   .window {
     grid-template: auto minmax(0, 1fr) / minmax(0, 1fr);
   }
 
   .sidebar {
+    flex-direction: row;
+    align-items: center;
+    justify-content: space-between;
+    gap: 0;
     padding: var(--space-sm);
     border-right: 0;
     border-bottom: 1px solid var(--color-separator);
 
     & nav {
-      grid-auto-flow: column;
+      display: flex;
+      flex-wrap: wrap;
+      gap: 0;
     }
     & button {
-      flex-direction: column;
-      gap: 2px;
-      padding: var(--space-sm) 0;
-      font-size: 12px;
+      gap: var(--space-sm);
+      padding: 0 10px;
     }
   }
 
   .brand,
-  .host-status {
+  .host-status p {
     display: none;
   }
+  .host-status {
+    margin: 0;
+  }
   .content {
-    padding: var(--space-lg);
+    padding: var(--space-lg) var(--space-xl);
   }
 }

@@ -101,7 +101,13 @@
   background: var(--color-surface);
 }
 
-@media (max-width: 780px) {
+@media (max-height: 540px) {
+  .pairing-panel {
+    grid-template-columns: minmax(0, 270px) minmax(240px, 300px);
+  }
+}
+
+@media (max-width: 580px) {
   .pairing-panel {
     grid-template-columns: minmax(0, 290px);
   }
