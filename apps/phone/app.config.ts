@@ -71,6 +71,8 @@ const config: ExpoConfig = {
     [
       'expo-build-properties',
       {
+        // An app built with the iOS 27 SDK does not launch without the scene lifecycle.
+        ios: { enableSceneSupport: true },
         android: {
           // The WebSocket is ws://, because Noise encrypts its messages.
           usesCleartextTraffic: true,
