@@ -12,7 +12,7 @@ function runOnDevice(platform: PhonePlatform, options: BuildOptions): void {
     program.error('Building for iOS needs a Mac with Xcode. See docs/phone.md.');
   }
   for (const expoArguments of listExpoCommands(platform, options)) {
-    const { status, error } = spawnSync('npx', ['--no', 'expo', ...expoArguments], {
+    const { status, error } = spawnSync('npx', ['--no', '--', 'expo', ...expoArguments], {
       cwd: PHONE_DIRECTORY,
       stdio: 'inherit',
       env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
