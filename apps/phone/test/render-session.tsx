@@ -72,7 +72,7 @@ export async function renderSession({
     advanceTime,
     setViewportSize,
     pressControl: (name: string | RegExp, role = 'button') =>
-      applyChange(() => fireEvent.press(screen.getByRole(role, { name }))),
+      applyChange(() => void fireEvent.press(screen.getByRole(role, { name }))),
     listInput: () => host.messages.filter(({ t }) => INPUT_TYPES.test(t)),
   };
 }
