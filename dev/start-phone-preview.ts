@@ -1,13 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { get, type IncomingMessage } from 'node:http';
 import { createRequire } from 'node:module';
+import { finished } from 'node:stream/promises';
+import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
-import { waitUntil } from './fakes/wait-until';
 import { LOOPBACK_HOST } from './ports';
 
 const PROJECT_URL = new URL('phone/', import.meta.url);
-const LISTEN_TIMEOUT_MS = 120_000;
+const RETRY_INTERVAL_MS = 250;
+const LISTEN_TIMEOUT_MS = 300_000;
 const BUNDLE_TIMEOUT_MS = 600_000;
 
 interface PreviewOptions {
@@ -60,17 +63,27 @@ export function startPhonePreview(options: PreviewOptions): PhonePreview {
 }
 
 async function fetchBundle(pageUrl: string): Promise<void> {
-  const signal = AbortSignal.timeout(BUNDLE_TIMEOUT_MS);
-  const page = await waitUntil(
-    'Expo answers',
-    () => fetch(pageUrl, { signal }).catch(() => null),
-    LISTEN_TIMEOUT_MS,
-  );
-  const bundlePath = /<script src="([^"]+)"/.exec(await page.text())?.[1];
-  if (!bundlePath)
-    throw new Error(`Expo answered ${pageUrl} with status ${page.status} and no script`);
-  const bundle = await fetch(new URL(bundlePath, pageUrl), { signal });
-  await bundle.arrayBuffer();
-  if (!bundle.ok)
+  const bundlePath = /<script src="([^"]+)"/.exec(await fetchPage(pageUrl))?.[1];
+  if (!bundlePath) throw new Error(`The page at ${pageUrl} names no script`);
+  // `fetch` would give up after five minutes, whatever its signal.
+  const request = get(new URL(bundlePath, pageUrl), {
+    signal: AbortSignal.timeout(BUNDLE_TIMEOUT_MS),
+  });
+  const response = await new Promise<IncomingMessage>((resolve, reject) => {
+    request.once('response', resolve).once('error', reject);
+  });
+  await finished(response.resume());
+  if (response.statusCode !== 200) {
     throw new Error('The phone preview does not bundle. Fix the error printed above.');
+  }
+}
+
+/** Retries until Expo listens. */
+async function fetchPage(pageUrl: string): Promise<string> {
+  for (let attempt = 0; attempt < LISTEN_TIMEOUT_MS / RETRY_INTERVAL_MS; attempt += 1) {
+    const response = await fetch(pageUrl).catch(() => null);
+    if (response) return response.text();
+    await setTimeout(RETRY_INTERVAL_MS);
+  }
+  throw new Error(`Expo did not answer at ${pageUrl} within ${LISTEN_TIMEOUT_MS / 1000} s`);
 }

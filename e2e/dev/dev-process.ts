@@ -18,7 +18,8 @@ export async function startDevProcess(devArguments: string[]) {
     ['run', '--silent', 'dev', '--', '--data-directory', dataDirectory, ...devArguments],
     {
       cwd: PROJECT_DIRECTORY,
-      env: { PATH, HOME, TMPDIR, npm_config_update_notifier: 'false' },
+      // `CI` stops Expo from reloading the page when a file changes.
+      env: { PATH, HOME, TMPDIR, CI: '1', npm_config_update_notifier: 'false' },
       detached: true,
     },
   );
