@@ -8,6 +8,9 @@ import { systemClock } from '@remote-mac/protocol';
 import { createBirpc, type BirpcReturn } from 'birpc';
 import { onTestFinished } from 'vitest';
 
+import type { Companion } from '../../apps/companion/src/companion';
+import { FileStore } from '../../apps/companion/src/storage/file-store';
+import { startTestCompanion } from '../../dev/fakes/companion/start-test-companion';
 import { FakeDesktop } from '../../dev/fakes/desktop/fake-desktop';
 import { waitUntil } from '../../dev/fakes/wait-until';
 import {
@@ -78,7 +81,21 @@ class FaultHost {
     return running;
   }
 
-  /** Connects to the latest process. Each has a new port, since another test may take the old one. */
+  /** For a companion that suffers no fault, which saves the start of a process. */
+  async startCompanionInProcess(): Promise<Companion> {
+    const { desktop, directory } = this;
+    const secretStore = new FileStore(directory);
+    const { companion } = await startTestCompanion({
+      desktop,
+      secretStore,
+      dataDirectory: directory,
+    });
+    onTestFinished(() => companion.close());
+    this.port = companion.port;
+    return companion;
+  }
+
+  /** Connects to the latest companion. Each has a new port, since another test may take the old one. */
   async connectPhone(phone: PairedNodeClient) {
     phone.network.selectPort = () => this.port;
     const controller = await connectNodeClient(phone);

@@ -5,7 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { PHONE_SCREEN, RecordingSink } from '../../dev/fakes/client/recording-sink';
 import { writeHistory } from '../../dev/fakes/companion/write-history';
 import { waitUntil } from '../../dev/fakes/wait-until';
-import { openNodeClient } from '../../dev/node-client/node-client';
+import { openNodeClient, pairNodeClient } from '../../dev/node-client/node-client';
 import { createFaultHost } from './fault-host';
 import { approvePendingDevice, createPairingCode, pairWithProcess } from './pair-with-process';
 import { killProcess } from './process-rpc';
@@ -30,12 +30,12 @@ it('recovers from a kill during a drag in a resized window', async () => {
 
   await killProcess(child);
   expect(desktop.editor.frame.width).toBe(390);
-  const restarted = await host.startCompanion();
+  const restarted = await host.startCompanionInProcess();
 
   await waitUntil('the window is restored', () => desktop.editor.frame.width !== 390);
   expect(desktop.editor.frame).toEqual(originalFrame);
   expect(desktop.heldButtons.size).toBe(0);
-  expect(await restarted.companion.listHistory()).toMatchObject([
+  expect(restarted.listHistory()).toMatchObject([
     { appNames: ['Editor'], endedAt: expect.any(String) },
   ]);
   await waitUntil('the phone ends the session', () => session.state.status.type === 'ended');
@@ -53,12 +53,12 @@ it('saves no trust after a kill during an approval, and refuses the old code', a
 
   await killProcess(child);
   await waitUntil('the phone reports the failure', () => pairing.state.step.type === 'failed');
-  const restarted = await host.startCompanion();
-  const { port } = JSON.parse(await createPairingCode(restarted.companion));
+  const restarted = await host.startCompanionInProcess();
+  const { port } = JSON.parse(await createPairingCode(restarted));
   const retry = await scanCode(JSON.stringify({ ...JSON.parse(code), port }));
 
   expect(retry.state.step).toEqual({ type: 'failed', reason: 'expired' });
-  expect((await restarted.companion.getState()).devices).toEqual([]);
+  expect(restarted.getState().devices).toEqual([]);
 });
 
 describe('a kill in the middle of a write', () => {
@@ -68,9 +68,9 @@ describe('a kill in the middle of a write', () => {
     await running.companion.killDuringWrite('identity');
     await expect(host.startServing(running)).rejects.toThrow('exited');
 
-    const { companion } = await host.startCompanion();
-    await pairWithProcess(companion);
-    expect((await companion.getState()).devices).toHaveLength(1);
+    const restarted = await host.startCompanionInProcess();
+    await pairNodeClient(restarted);
+    expect(restarted.getState().devices).toHaveLength(1);
   });
 
   async function approveSecondPhone({ companion }) {
@@ -109,12 +109,12 @@ describe('a kill in the middle of a write', () => {
     ]);
     controller.close();
     const stores = await host.readStores();
-    const restarted = await host.startCompanion();
+    const restarted = await host.startCompanionInProcess();
 
     expect(exit.value).toEqual([null, 'SIGKILL']);
     expect(stores[`${name}.json`]).toBe(previousStores[`${name}.json`]);
     expect(host.desktop.editor.frame).toEqual(originalFrame);
-    expect((await restarted.companion.getState()).devices).toHaveLength(1);
+    expect(restarted.getState().devices).toHaveLength(1);
     expect((await host.connectPhone(phone)).state.connection.type).toBe('connected');
   });
 });

@@ -4,17 +4,17 @@ import { expect, it } from 'vitest';
 
 import { writeHistory } from '../../dev/fakes/companion/write-history';
 import { waitUntil } from '../../dev/fakes/wait-until';
+import { pairNodeClient } from '../../dev/node-client/node-client';
 import { createFaultHost } from './fault-host';
 import { pairWithProcess } from './pair-with-process';
-import { killProcess } from './process-rpc';
 
 /** A host with one paired phone, on which no companion runs. */
 async function createPairedHost() {
   const host = await createFaultHost();
-  const { child, companion } = await host.startCompanion();
-  const phone = await pairWithProcess(companion);
+  const companion = await host.startCompanionInProcess();
+  const phone = await pairNodeClient(companion);
   await companion.updateSettings({ shouldKeepAwake: true });
-  await killProcess(child);
+  await companion.close();
   return { host, phone };
 }
 

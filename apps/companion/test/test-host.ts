@@ -104,6 +104,10 @@ class TestHost {
     return this.waitUntil('the connection closes', () => phone.isClosed);
   }
 
+  waitForClosedCapture() {
+    return this.waitUntil('the capture closes', () => this.desktop.openCaptureCount === 0);
+  }
+
   sendRequest(phone, message) {
     const requestId = this.nextRequestId++;
     phone.sendMessage({ ...message, requestId });

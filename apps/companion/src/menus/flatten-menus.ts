@@ -2,7 +2,7 @@ import { MAX_MENU_ITEM_COUNT, type MenuItem } from '@remote-mac/protocol';
 
 import type { MenuItemReference, MenuNode, MenuTree } from '../desktop/desktop';
 
-export interface MenuCommand {
+interface MenuCommand {
   item: MenuItem;
   reference: MenuItemReference;
 }
