@@ -21,6 +21,11 @@ function createProject(platform) {
     rootDir: __dirname,
     testMatch: ['<rootDir>/{src,modules}/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
+    // Jest ignores the `react-native` field that Metro follows, and the CommonJS build has no worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     // The app has no Babel configuration file, and Lucide ships `.mjs`.

@@ -1,4 +1,5 @@
 import { useMemo, type CSSProperties, type PropsWithChildren } from 'react';
+import { createPortal } from 'react-dom';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -7,6 +8,7 @@ const PHONE_PORTRAIT_INSETS = { top: 54, right: 0, bottom: 34, left: 0 };
 const PHONE_LANDSCAPE_INSETS = { top: 0, right: 54, bottom: 21, left: 54 };
 const SMALL_PHONE_INSETS = { top: 24, right: 0, bottom: 0, left: 0 };
 const TABLET_INSETS = { top: 24, right: 0, bottom: 20, left: 0 };
+const ABOVE_MODALS_Z_INDEX = 10_000;
 const MIN_TABLET_SIDE = 600;
 const MAX_SMALL_PHONE_WIDTH = 340;
 
@@ -21,12 +23,17 @@ export function SystemBars({ isVisible, children }: PropsWithChildren<{ isVisibl
   const { width, height } = useWindowDimensions();
   const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
   const insets = isVisible ? selectInsets(width, height) : NO_INSETS;
+  const bars = (
+    <>
+      {insets.top > 0 && <StatusBar height={insets.top} />}
+      {insets.bottom > 0 && <div style={{ ...styles.overlay, ...styles.homeIndicator }} />}
+    </>
+  );
   return (
     <SafeAreaFrameContext value={frame}>
       <SafeAreaInsetsContext value={insets}>
         {children}
-        {insets.top > 0 && <StatusBar height={insets.top} />}
-        {insets.bottom > 0 && <div style={{ ...styles.overlay, ...styles.homeIndicator }} />}
+        {createPortal(bars, document.body)}
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>
   );
@@ -53,7 +60,13 @@ function StatusBar({ height }: { height: number }) {
 
 const styles = {
   // White in this blend mode is dark on a light screen, and light on a dark one.
-  overlay: { position: 'fixed', color: 'white', mixBlendMode: 'difference', pointerEvents: 'none' },
+  overlay: {
+    position: 'fixed',
+    zIndex: ABOVE_MODALS_Z_INDEX,
+    color: 'white',
+    mixBlendMode: 'difference',
+    pointerEvents: 'none',
+  },
   statusBar: {
     inset: '0 32px auto 40px',
     display: 'flex',

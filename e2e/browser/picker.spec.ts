@@ -1,3 +1,5 @@
+import { MAX_WINDOW_COUNT } from '@remote-mac/protocol';
+
 import { expect, test } from './support/fixtures';
 
 test('lists a launched app with a badge, without opening it', async ({
@@ -35,6 +37,39 @@ test('resumes the last app from Hosts after a restart', async ({ phone, companio
   await phone.openWindow('Resume Terminal');
 
   expect(companion.getState().session).toMatchObject({ appName: 'Terminal', status: 'streaming' });
+});
+
+test('finds the last of 500 windows, and renders only those in view', async ({
+  phone,
+  companion,
+  desktop,
+  page,
+}) => {
+  for (let index = desktop.windows.length; index < MAX_WINDOW_COUNT; index += 1) {
+    desktop.launchWindow({ appName: `App ${index}`, bundleId: `app.${index}` });
+  }
+  await phone.openPaired(companion);
+  await phone.openPicker();
+  await expect(phone.getButton(/^App 499, /)).toBeVisible();
+  expect(await phone.getButton(/^App /).count()).toBeLessThan(30);
+
+  await page.getByRole('searchbox').pressSequentially('iphone');
+
+  await expect(phone.getButton(/^Simulator, /)).toBeInViewport();
+});
+
+test('raises no error when a search removes cards that are being laid out', async ({
+  phone,
+  companion,
+  page,
+}) => {
+  await phone.openPaired(companion);
+  await phone.openPicker();
+  await expect(phone.getButton(/^Editor, /)).toBeVisible();
+
+  for (const query of ['zzz', '', 'zzz', 'e', 'zzz']) await page.getByRole('searchbox').fill(query);
+
+  await expect(phone.getHeading('No match')).toBeVisible();
 });
 
 test.describe('when the streamed app quits', () => {

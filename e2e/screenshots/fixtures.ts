@@ -22,6 +22,8 @@ const VIEWPORT_VARIANTS = {
 const MAX_SETTLE_ATTEMPT_COUNT = 6;
 
 export const test = browserTest.extend<{ captureScreen: CaptureScreen }>({
+  companionOptions: [{ hostName: 'MacBook Pro' }, { option: true }],
+
   async phone({ phone }, provideFixture) {
     await provideFixture(new Phone(phone.page, { hasSystemBars: true }));
   },

@@ -3,7 +3,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ServicesContext } from './contexts';
-import { BiometricLock } from './features/lock/biometric-lock';
 import { RootNavigator } from './navigation/root-navigator';
 import type { Services } from './services';
 import { ClientProvider } from './startup/client-provider';
@@ -24,9 +23,7 @@ export function App({ services }: { services: Services }) {
               FallbackComponent={CrashScreen}
               onError={(error) => services.diagnostics.reportCrash(error)}
             >
-              <BiometricLock>
-                <RootNavigator />
-              </BiometricLock>
+              <RootNavigator />
             </ErrorBoundary>
           </ClientProvider>
         </KeyboardProvider>

@@ -17,12 +17,13 @@
       #root {
         display: flex;
       }
-      /* A phone draws neither scroll bars nor a focus ring around a text field. */
+      /* A phone draws neither scroll bars nor a focus ring around a text field or a scroll view. */
       * {
         scrollbar-width: none;
       }
       input,
-      textarea {
+      textarea,
+      [tabindex]:not([role]) {
         outline: none;
       }
     </style>

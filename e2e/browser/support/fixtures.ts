@@ -32,8 +32,8 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   async phone({ page }, provideFixture) {
-    const pageErrors: Error[] = [];
-    page.on('pageerror', (error) => pageErrors.push(error));
+    const pageErrors: string[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
     await provideFixture(new Phone(page));
     expect(pageErrors).toEqual([]);
   },

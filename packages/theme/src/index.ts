@@ -13,7 +13,7 @@ const lightColors = {
   danger: '#C62F2B',
   /** The selected segment on `fill`. */
   selectedFill: '#FFFFFF',
-  switchTrack: '#868F9E',
+  switchTrack: '#A9B1BE',
   switchThumb: '#FFFFFF',
   /** Controls that float over video. */
   floatingSurface: '#FFFFFFF2',

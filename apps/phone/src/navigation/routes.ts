@@ -1,11 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+export type TabParams = { Hosts: undefined; Settings: undefined };
+
 export type RootParams = {
-  Tabs: undefined;
+  Tabs: NavigatorScreenParams<TabParams>;
   Pair: undefined;
   Setup: undefined;
   HostDetails: { hostId: string };

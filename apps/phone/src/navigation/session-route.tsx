@@ -14,6 +14,11 @@ export function SessionRoute({ navigation }: RouteProps<'Session'>) {
     if (navigation.isFocused()) navigation.goBack();
   }, [navigation]);
 
+  function openPair() {
+    navigation.popToTop();
+    navigation.navigate('Pair');
+  }
+
   if (!controller) return null;
   return (
     <DarkScheme>
@@ -21,6 +26,7 @@ export function SessionRoute({ navigation }: RouteProps<'Session'>) {
         controller={controller}
         onExit={returnToPicker}
         onDisconnect={navigation.popToTop}
+        onPairAgain={openPair}
       />
     </DarkScheme>
   );

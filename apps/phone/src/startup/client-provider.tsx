@@ -2,23 +2,29 @@ import { openClient, StorageError, type Client } from '@remote-mac/client';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { ClientContext, useServices } from '../contexts';
+import { AppLock } from '../features/lock/app-lock';
+import { BiometricLock } from '../features/lock/biometric-lock';
 import { Screen } from '../ui/screen';
 import { StorageErrorScreen } from './storage-error-screen';
 
 type Startup =
   | { type: 'opening' }
-  | { type: 'open'; client: Client }
+  | { type: 'open'; client: Client; lock: AppLock }
   | { type: 'failed'; reason: StorageError['reason'] };
 
-/** Opens the stored identity, hosts and settings before it renders `children`. */
+/** Opens the stored identity, hosts and settings, then renders `children` behind the lock. */
 export function ClientProvider({ children }: PropsWithChildren) {
   const services = useServices();
   const [startup, setStartup] = useState<Startup>({ type: 'opening' });
 
   useEffect(() => {
     if (startup.type !== 'opening') return;
-    openClient(services).then(
-      (client) => setStartup({ type: 'open', client }),
+    const lock = new AppLock(services);
+    openClient({ ...services, appState: lock }).then(
+      (client) => {
+        lock.startWatching(client.settings.state);
+        setStartup({ type: 'open', client, lock });
+      },
       (error: unknown) => {
         const reason = error instanceof StorageError ? error.reason : 'unavailable';
         setStartup({ type: 'failed', reason });
@@ -30,7 +36,11 @@ export function ClientProvider({ children }: PropsWithChildren) {
     case 'opening':
       return <Screen />;
     case 'open':
-      return <ClientContext value={startup.client}>{children}</ClientContext>;
+      return (
+        <ClientContext value={startup.client}>
+          <BiometricLock lock={startup.lock}>{children}</BiometricLock>
+        </ClientContext>
+      );
     case 'failed':
       return (
         <StorageErrorScreen

@@ -9,9 +9,12 @@ interface Props {
   size?: number;
 }
 
+/** The alpha digits that make a `#RRGGBB` color its own tint. */
+const TINT_ALPHA = '22';
+
 export function IconTile({ icon: Icon, color = 'accent', size = 48 }: Props) {
   const colors = useColors();
-  const backgroundColor = color === 'accent' ? colors.accentTint : colors.fill;
+  const backgroundColor = color === 'accent' ? colors.accentTint : colors[color] + TINT_ALPHA;
   return (
     <View
       style={[

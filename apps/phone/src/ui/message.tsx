@@ -11,7 +11,9 @@ interface Props {
   message: string;
 }
 
-const MAX_TEXT_WIDTH = 400;
+const MAX_TEXT_WIDTH = 344;
+/** A longer title wraps on a phone. It is narrowed, so that no word is alone on its second line. */
+const MAX_ONE_LINE_TITLE_LENGTH = 29;
 
 /** A centered picture, title and sentence that name the state of a screen. */
 export function Message({ picture, title, message }: Props) {
@@ -19,7 +21,12 @@ export function Message({ picture, title, message }: Props) {
   return (
     <View style={styles.container}>
       {Boolean(picture) && <View style={styles.picture}>{picture}</View>}
-      <Text role="heading" variant="heading" isCentered>
+      <Text
+        role="heading"
+        variant="heading"
+        isCentered
+        style={title.length > MAX_ONE_LINE_TITLE_LENGTH && styles.twoLineTitle}
+      >
         {title}
       </Text>
       <Text color="textSecondary" isCentered>
@@ -37,5 +44,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.sm,
   },
+  twoLineTitle: { maxWidth: 250, alignSelf: 'center' },
   picture: { alignItems: 'center', marginBottom: spacing.md },
 });

@@ -63,8 +63,8 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radii.control },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: TRACK_PADDING },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.control },
+  target: { flexGrow: 1, minHeight: sizes.touchTarget, padding: TRACK_PADDING },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

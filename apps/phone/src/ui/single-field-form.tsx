@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, type TextInputProps } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useServices } from '../contexts';
 import { Button } from './button';
@@ -10,6 +10,7 @@ import { ScreenBody } from './screen-body';
 import { TextField } from './text-field';
 import { SAVE_FAILED_MESSAGE } from './use-save-action';
 
+/** `children` introduce the field, and make room for it while the keyboard is open. */
 interface Props extends PropsWithChildren {
   label: string;
   hint: string;
@@ -25,6 +26,7 @@ interface Props extends PropsWithChildren {
 export function SingleFieldForm(props: Props) {
   const { label, hint, defaultText, inputProps, children } = props;
   const services = useServices();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const form = useForm({ defaultValues: { text: defaultText } });
   const { field, fieldState } = useController({ control: form.control, name: 'text' });
   const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
@@ -46,8 +48,11 @@ export function SingleFieldForm(props: Props) {
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.form}>
-      <ScreenBody actions={<Button label="Save" isBusy={isSubmitting} onPress={submitForm} />}>
-        {children}
+      <ScreenBody
+        isCentered={Boolean(children) && !isKeyboardVisible}
+        actions={<Button label="Save" isBusy={isSubmitting} onPress={submitForm} />}
+      >
+        {!isKeyboardVisible && children}
         <TextField
           label={label}
           hint={hint}

@@ -16,20 +16,25 @@ interface Props extends Status {
 export function StatusLabel({ label, color, detail }: Props) {
   const colors = useColors();
   return (
-    <View style={styles.status}>
-      <View style={[styles.dot, { backgroundColor: colors[color] }]} />
-      <Text variant="secondary" color="textSecondary" numberOfLines={2} style={styles.text}>
-        <Text variant="caption" color={color}>
+    <View style={styles.line}>
+      <View style={styles.status}>
+        <View style={[styles.dot, { backgroundColor: colors[color] }]} />
+        <Text variant="caption" color={color} style={styles.text}>
           {label}
         </Text>
-        {detail !== undefined && ` · ${detail}`}
-      </Text>
+      </View>
+      {detail !== undefined && (
+        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.text}>
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  status: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
   text: { flexShrink: 1 },
 });

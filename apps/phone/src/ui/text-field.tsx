@@ -61,7 +61,7 @@ export function TextField({ label, hint, error, style, ...inputProps }: FieldPro
 
 const styles = StyleSheet.create({
   input: { fontFamily: FONT_FAMILIES.regular, fontSize: fontSizes.body },
-  field: { gap: spacing.sm },
+  field: { gap: spacing.sm, paddingTop: spacing.sm },
   box: {
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,

@@ -2,7 +2,7 @@ import { spacing } from '@remote-mac/theme';
 import { format } from 'date-fns/format';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useClient } from '../../contexts';
 import type { RouteProps } from '../../navigation/routes';
@@ -57,13 +57,8 @@ export function HostDetailsScreen({ navigation, route }: RouteProps<'HostDetails
           )}
         </Section>
         <AddressSection host={host} />
-        <Section
-          title="Key fingerprint"
-          footer="This phone talks only to the desktop that holds this key."
-        >
-          <Text selectable isTabular style={styles.fingerprint}>
-            {client.getKeyFingerprint(hostId)}
-          </Text>
+        <Section title="Key fingerprint" footer="This phone trusts only this key for this desktop.">
+          <Fingerprint text={client.getKeyFingerprint(hostId)} />
         </Section>
         {errorMessage && <Notice tone="danger" message={errorMessage} />}
         <Button
@@ -78,7 +73,27 @@ export function HostDetailsScreen({ navigation, route }: RouteProps<'HostDetails
   );
 }
 
+/** Shows the groups of digits four to a row, which makes two fingerprints easy to compare. */
+function Fingerprint({ text }: { text: string }) {
+  return (
+    <View accessible role="img" aria-label={text} style={styles.fingerprint}>
+      {text.split(' ').map((group, groupIndex) => (
+        <Text
+          key={groupIndex}
+          isCentered
+          isTabular
+          maxFontSizeMultiplier={1.5}
+          style={styles.digitGroup}
+        >
+          {group}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  fingerprint: { padding: spacing.lg },
+  fingerprint: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, padding: spacing.md },
+  digitGroup: { minWidth: '25%', flexGrow: 1 },
   removeButton: { marginTop: spacing.sm },
 });

@@ -2,15 +2,16 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { PropsWithChildren } from 'react';
 import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useSnapshot } from 'valtio';
 
 import { BlockingState } from '../../ui/blocking-state';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
-import { useLock } from './use-lock';
+import type { AppLock } from './app-lock';
 
 /** Covers the app while it is locked. The screens stay mounted, so a session can resume. */
-export function BiometricLock({ children }: PropsWithChildren) {
-  const { isLocked, unlockApp } = useLock();
+export function BiometricLock({ lock, children }: PropsWithChildren<{ lock: AppLock }>) {
+  const { isLocked } = useSnapshot(lock.state);
   return (
     <>
       <View aria-hidden={isLocked} style={[styles.content, isLocked && styles.hidden]}>
@@ -23,7 +24,7 @@ export function BiometricLock({ children }: PropsWithChildren) {
               icon={LockKeyhole}
               title="Remote Mac is locked"
               message="Unlock it to reach your desktops."
-              actions={<Button label="Unlock" onPress={unlockApp} />}
+              actions={<Button label="Unlock" onPress={() => lock.unlockApp()} />}
             />
           </Screen>
         </TopmostLayer>

@@ -79,7 +79,11 @@ function ScannedStep({ pairing, step }: ScannedStepProps) {
       return <PairingFailed reason={step.reason} onRetry={() => pairing.reset()} />;
     case 'paired':
       return (
-        <NicknameForm hostId={step.hostId} shouldFocus={false} onSaved={navigation.popToTop}>
+        <NicknameForm
+          hostId={step.hostId}
+          shouldFocus={false}
+          onSaved={() => navigation.popTo('Tabs', { screen: 'Hosts' })}
+        >
           <Message
             picture={<IconTile icon={CircleCheck} color="success" size={84} />}
             title="Paired"

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { radii, spacing } from '@remote-mac/theme';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
@@ -56,18 +57,20 @@ export function Viewfinder(scannerProps: Pick<ScannerProps, 'onScan' | 'onUnavai
       <Shade />
       <PairFrame isTransparent>
         <ScreenBody isCentered actions={!isShortScreen && setupButton}>
-          <Message
-            picture={corners}
-            title="Scan the code on your desktop"
-            message="In the companion, choose Pair a phone."
-          />
+          <View style={styles.centered}>{corners}</View>
+          <View style={[styles.caption, { backgroundColor: colors.scrim }]}>
+            <Message
+              title="Scan the code on your desktop"
+              message="In the companion, choose Pair a phone."
+            />
+          </View>
         </ScreenBody>
       </PairFrame>
     </View>
   );
 }
 
-/** Darkens the camera's picture behind the text, so that it is readable on a bright scene. */
+/** Darkens the camera's picture behind the header and the button, so that they are readable on a bright scene. */
 function Shade() {
   const { background } = useColors();
   return (
@@ -76,8 +79,8 @@ function Shade() {
         <LinearGradient id="shade" x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0.1} stopColor={background} stopOpacity={0.8} />
           <Stop offset={0.3} stopColor={background} stopOpacity={0.1} />
-          <Stop offset={0.52} stopColor={background} stopOpacity={0.1} />
-          <Stop offset={0.66} stopColor={background} stopOpacity={0.88} />
+          <Stop offset={0.7} stopColor={background} stopOpacity={0.1} />
+          <Stop offset={0.88} stopColor={background} stopOpacity={0.88} />
         </LinearGradient>
       </Defs>
       <Rect width="100%" height="100%" fill="url(#shade)" />
@@ -85,4 +88,14 @@ function Shade() {
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  centered: { alignItems: 'center' },
+  caption: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    marginTop: spacing.sm,
+    padding: spacing.xs,
+    borderRadius: radii.card,
+  },
+});

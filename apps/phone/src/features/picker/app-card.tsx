@@ -16,11 +16,25 @@ interface Props {
   card: AppCardData;
 }
 
-export function AppCard(props: Props) {
-  return props.card.matchCount === 1 ? (
-    <SingleWindowCard {...props} />
-  ) : (
-    <WindowGroupCard {...props} />
+export function AppCard({ hasLargeThumbnail, ...props }: Props & { hasLargeThumbnail: boolean }) {
+  if (props.card.matchCount > 1) return <WindowGroupCard {...props} />;
+  return hasLargeThumbnail ? <LargeWindowCard {...props} /> : <SingleWindowCard {...props} />;
+}
+
+function LargeWindowCard({ controller, card: { firstWindow: window } }: Props) {
+  return (
+    <Card>
+      <WindowButton controller={controller} window={window} style={styles.largeWindow}>
+        <WindowThumbnail controller={controller} window={window} />
+        <View style={styles.largeCaption}>
+          <WindowIcon controller={controller} window={window} size={36} />
+          <View style={styles.fill}>
+            <WindowLabels window={window} lineCount={1} />
+          </View>
+          {window.isJustLaunched && <LaunchBadge />}
+        </View>
+      </WindowButton>
+    </Card>
   );
 }
 
@@ -28,20 +42,15 @@ function SingleWindowCard({ controller, card: { firstWindow: window } }: Props) 
   return (
     <Card>
       <WindowButton controller={controller} window={window} style={styles.singleWindow}>
-        <View style={styles.half}>
+        <View style={styles.fill}>
           <WindowThumbnail controller={controller} window={window} />
         </View>
-        <View style={styles.half}>
+        <View style={styles.fill}>
           <View style={styles.iconRow}>
             <WindowIcon controller={controller} window={window} />
             {window.isJustLaunched && <LaunchBadge />}
           </View>
-          <Text variant="headline" numberOfLines={2}>
-            {window.appName}
-          </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
-            {getTitle(window)}
-          </Text>
+          <WindowLabels window={window} lineCount={2} />
         </View>
       </WindowButton>
     </Card>
@@ -54,7 +63,7 @@ function WindowGroupCard({ controller, card }: Props) {
     <Card style={styles.group}>
       <View style={styles.groupHeader}>
         <WindowIcon controller={controller} window={firstWindow} />
-        <Text variant="headline" numberOfLines={1} style={styles.half}>
+        <Text variant="headline" numberOfLines={1} style={styles.fill}>
           {firstWindow.appName}
         </Text>
         {firstWindow.isJustLaunched ? (
@@ -99,6 +108,19 @@ function WindowButton({ controller, window, style, children }: WindowButtonProps
   );
 }
 
+function WindowLabels({ window, lineCount }: { window: RunningWindow; lineCount: number }) {
+  return (
+    <>
+      <Text variant="headline" numberOfLines={lineCount}>
+        {window.appName}
+      </Text>
+      <Text variant="secondary" color="textSecondary" numberOfLines={lineCount}>
+        {getTitle(window)}
+      </Text>
+    </>
+  );
+}
+
 function LaunchBadge() {
   return (
     <View style={[styles.badge, { backgroundColor: useColors().accentTint }]}>
@@ -121,13 +143,15 @@ function describeWindowRange({ windows, startIndex, matchCount }: AppCardData): 
 }
 
 const styles = StyleSheet.create({
-  half: { flex: 1 },
+  fill: { flex: 1 },
   singleWindow: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
   },
+  largeWindow: { gap: spacing.md, padding: spacing.md },
+  largeCaption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   iconRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

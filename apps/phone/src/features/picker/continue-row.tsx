@@ -1,5 +1,4 @@
 import type { HostController } from '@remote-mac/client';
-import type { RunningWindow } from '@remote-mac/protocol';
 import { spacing } from '@remote-mac/theme';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { useSnapshot } from 'valtio';
 
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { Notice } from '../../ui/notice';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
@@ -18,12 +18,14 @@ import { WindowIcon } from './window-images';
 interface Props {
   controller: HostController;
   isSearching: boolean;
+  /** The user came here by Resume, and so is told when there is nothing to resume. */
+  isResumeRequested: boolean;
 }
 
 /** The first row: the wait for a relaunching app, or else the window that was streamed last. */
-export function ContinueRow({ controller, isSearching }: Props) {
+export function ContinueRow({ controller, isSearching, isResumeRequested }: Props) {
   const { appName: awaitedAppName } = useSnapshot(controller.relaunch.state);
-  const resumableWindow = useResumableWindow(controller);
+  const { lastWindow, resumableWindow } = useLastWindow(controller);
   const waitTitle = awaitedAppName === null ? undefined : `Waiting for ${awaitedAppName} to reopen`;
   useAnnouncement(waitTitle);
 
@@ -39,7 +41,17 @@ export function ContinueRow({ controller, isSearching }: Props) {
       </Banner>
     );
   }
-  if (!resumableWindow || isSearching) return null;
+  if (!lastWindow || isSearching) return null;
+  if (!resumableWindow) {
+    if (!isResumeRequested) return null;
+    return (
+      <View style={styles.notice}>
+        <Notice
+          message={`${lastWindow.appName} isn’t open on the desktop. Choose another window.`}
+        />
+      </View>
+    );
+  }
   return (
     <Banner
       leading={<WindowIcon controller={controller} window={resumableWindow} size={36} />}
@@ -57,11 +69,11 @@ export function ContinueRow({ controller, isSearching }: Props) {
   );
 }
 
-function useResumableWindow(controller: HostController): RunningWindow | null {
+function useLastWindow(controller: HostController) {
   // Reading both snapshots renders the caller again when either input of the lookup changes.
   const lastWindow = useHost(controller.hostId)?.lastWindow;
   const { items } = useSnapshot(controller.windows.state);
-  return lastWindow && items ? controller.findResumableWindow() : null;
+  return { lastWindow, resumableWindow: items ? controller.findResumableWindow() : null };
 }
 
 interface BannerProps {
@@ -89,6 +101,7 @@ function Banner({ leading, title, description, children }: BannerProps) {
 }
 
 const styles = StyleSheet.create({
+  notice: { margin: CELL_PADDING },
   banner: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -97,5 +110,5 @@ const styles = StyleSheet.create({
     margin: CELL_PADDING,
     padding: spacing.md,
   },
-  labels: { flexGrow: 1, flexBasis: '30%' },
+  labels: { flexGrow: 1, flexBasis: '40%' },
 });

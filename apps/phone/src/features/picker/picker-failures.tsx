@@ -1,4 +1,5 @@
 import type { ConnectionFailure } from '@remote-mac/client';
+import type { HostBlocker } from '@remote-mac/protocol';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -7,7 +8,7 @@ import { useRootNavigation } from '../../navigation/routes';
 import { BlockingState } from '../../ui/blocking-state';
 import { Button } from '../../ui/button';
 import { OpenSettingsButton } from '../../ui/open-settings-button';
-import { CONNECTION_PROBLEMS } from '../../ui/problems';
+import { BLOCKER_PROBLEMS, CONNECTION_PROBLEMS } from '../../ui/problems';
 import { VpnHint } from '../../ui/vpn-hint';
 
 interface RetryProps {
@@ -48,6 +49,15 @@ export function ConnectionFailed({ reason, onRetry }: RetryProps & { reason: Con
         />
       );
   }
+}
+
+export function HostBlocked({ blocker, onRetry }: RetryProps & { blocker: HostBlocker }) {
+  return (
+    <BlockingState
+      {...BLOCKER_PROBLEMS[blocker]}
+      actions={<Button label="Check again" icon={RotateCw} variant="tinted" onPress={onRetry} />}
+    />
+  );
 }
 
 export function ListFailed({ onRetry }: RetryProps) {

@@ -4,13 +4,11 @@ import { useSnapshot } from 'valtio';
 
 import { useHostConnection } from '../../navigation/host-connection';
 import type { RouteProps } from '../../navigation/routes';
-import { BlockingState } from '../../ui/blocking-state';
-import { BLOCKER_PROBLEMS } from '../../ui/problems';
 import { Screen } from '../../ui/screen';
 import { StackHeader } from '../../ui/screen-header';
 import { StatusLabel, type Status } from '../../ui/status-label';
 import { useHost } from '../hosts/use-host';
-import { ConnectionFailed, ListFailed } from './picker-failures';
+import { ConnectionFailed, HostBlocked, ListFailed } from './picker-failures';
 import { PickerSkeleton } from './picker-skeleton';
 import { useSessionNavigation } from './use-session-navigation';
 import { WindowBrowser } from './window-browser';
@@ -41,7 +39,8 @@ function Picker({
         <ConnectionFailed reason={connection.reason} onRetry={() => controller.retryConnection()} />
       );
     }
-    if (blocker) return <BlockingState {...BLOCKER_PROBLEMS[blocker]} />;
+    if (blocker)
+      return <HostBlocked blocker={blocker} onRetry={() => controller.retryConnection()} />;
     if (hasFailed) return <ListFailed onRetry={() => controller.windows.refreshWindows()} />;
     return items ? null : <PickerSkeleton />;
   }
@@ -52,7 +51,7 @@ function Picker({
         title={host?.nickname ?? ''}
         subtitle={<StatusLabel {...getConnectionStatus(connection, blocker)} />}
       />
-      {blockingState ?? <WindowBrowser controller={controller} />}
+      {blockingState ?? <WindowBrowser controller={controller} isResumeRequested={shouldResume} />}
     </Screen>
   );
 }

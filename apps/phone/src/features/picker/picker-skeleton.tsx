@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../ui/card';
 import { Skeleton } from '../../ui/skeleton';
-import { CELL_PADDING, GRID_PADDING, THUMBNAIL_ASPECT_RATIO, useColumnCount } from './grid';
+import { CELL_PADDING, GRID_PADDING, THUMBNAIL_ASPECT_RATIO, useGrid } from './grid';
 
 const ROW_COUNT = 4;
 
 export function PickerSkeleton() {
-  const columnCount = useColumnCount();
+  const { columnCount } = useGrid();
   return (
     <View accessible role="progressbar" aria-label="Loading apps" style={styles.container}>
       <Skeleton style={styles.searchField} />

@@ -17,11 +17,17 @@ import { SearchField } from '../../ui/search-field';
 import { useRefreshControl } from '../../ui/use-refresh-control';
 import { AppCard } from './app-card';
 import { ContinueRow } from './continue-row';
-import { CELL_PADDING, GRID_PADDING, useColumnCount } from './grid';
+import { CELL_PADDING, GRID_PADDING, useGrid } from './grid';
+import { ListCell } from './list-cell';
 import { buildSearchIndex, searchWindows, type AppCardData } from './window-search';
 
+interface Props {
+  controller: HostController;
+  isResumeRequested: boolean;
+}
+
 /** The search field and the grid of a connected host's windows. */
-export function WindowBrowser({ controller }: { controller: HostController }) {
+export function WindowBrowser({ controller, isResumeRequested }: Props) {
   const { items, isTruncated } = useSnapshot(controller.windows.state);
   const [query, setQuery] = useState('');
   const appliedQuery = useDeferredValue(query).trim();
@@ -30,7 +36,7 @@ export function WindowBrowser({ controller }: { controller: HostController }) {
     () => searchWindows(searchIndex, appliedQuery),
     [searchIndex, appliedQuery],
   );
-  const columnCount = useColumnCount();
+  const { columnCount, hasLargeThumbnails } = useGrid();
   const { bottom } = useSafeAreaInsets();
 
   const refreshControl = useRefreshControl(() => {
@@ -41,10 +47,10 @@ export function WindowBrowser({ controller }: { controller: HostController }) {
   const renderCard = useCallback(
     ({ item }: { item: AppCardData }) => (
       <View style={styles.cell}>
-        <AppCard controller={controller} card={item} />
+        <AppCard controller={controller} card={item} hasLargeThumbnail={hasLargeThumbnails} />
       </View>
     ),
-    [controller],
+    [controller, hasLargeThumbnails],
   );
 
   return (
@@ -56,6 +62,7 @@ export function WindowBrowser({ controller }: { controller: HostController }) {
         data={cards}
         renderItem={renderCard}
         keyExtractor={getCardKey}
+        CellRendererComponent={ListCell}
         getItemType={getCardType}
         masonry={columnCount > 1}
         numColumns={columnCount}
@@ -69,7 +76,11 @@ export function WindowBrowser({ controller }: { controller: HostController }) {
           paddingBottom: bottom + spacing.sm,
         }}
         ListHeaderComponent={
-          <ContinueRow controller={controller} isSearching={appliedQuery !== ''} />
+          <ContinueRow
+            controller={controller}
+            isSearching={appliedQuery !== ''}
+            isResumeRequested={isResumeRequested}
+          />
         }
         ListEmptyComponent={<NoCards query={searchIndex.length > 0 ? appliedQuery : ''} />}
         ListFooterComponent={isTruncated ? <TruncationNotice /> : null}

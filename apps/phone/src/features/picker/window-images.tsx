@@ -30,7 +30,10 @@ export function WindowThumbnail({ controller, window }: Props) {
 
   const aspectRatio = window.width / window.height || THUMBNAIL_ASPECT_RATIO;
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: colors.fill }]}>
+    <View
+      aria-hidden
+      style={[styles.frame, { backgroundColor: colors.fill, borderColor: colors.separator }]}
+    >
       {uri ? (
         <Image
           source={{ uri }}
@@ -53,6 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    borderWidth: 1,
     borderRadius: radii.control,
   },
   window: { position: 'absolute', top: 0, width: '100%' },
