@@ -23,9 +23,9 @@ test('a double tap selects a word, and a drag selects a range', async ({ session
 
 test('two fingers scroll without clicking', async ({ session, desktop }) => {
   desktop.editor.setText('line\n'.repeat(200));
-  const startOffset = desktop.editor.view.scrollOffset;
+  const startOffset = desktop.editor.view.scrollOffset.y;
   await session.scrollAt({ x: 200, y: 300 }, 100);
-  await expect.poll(() => startOffset - desktop.editor.view.scrollOffset).toBeCloseTo(100, 0);
+  await expect.poll(() => startOffset - desktop.editor.view.scrollOffset.y).toBeCloseTo(100, 0);
   expect(listPresses(desktop)).toEqual([]);
 });
 

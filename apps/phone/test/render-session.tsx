@@ -50,7 +50,7 @@ export async function renderSession({
     return applyChange(() => fireEvent(viewport, 'layout', { nativeEvent: { layout } }));
   }
 
-  const callbacks = { onExit: jest.fn(), onDisconnect: jest.fn() };
+  const callbacks = { onExit: jest.fn(), onDisconnect: jest.fn(), onPairAgain: jest.fn() };
   const onRender = jest.fn();
   await renderWithProviders(
     <Profiler id="session" onRender={onRender}>

@@ -1,4 +1,4 @@
-import type { Point, Rect } from '@remote-mac/protocol';
+import type { Point, Rect, Size } from '@remote-mac/protocol';
 
 import {
   centerOnPoint,
@@ -10,13 +10,10 @@ import {
 /** Rounding can leave this many viewport points of a fitted window off screen. */
 const OVERFLOW_TOLERANCE = 1;
 
-export function overflowsViewport(
-  scale: number,
-  { contentRect, visibleSize }: ViewBounds,
-): boolean {
+export function overflowsViewport(scale: number, visibleSize: Size, windowSize: Size): boolean {
   return (
-    contentRect.width * scale > visibleSize.width + OVERFLOW_TOLERANCE ||
-    contentRect.height * scale > visibleSize.height + OVERFLOW_TOLERANCE
+    windowSize.width * scale > visibleSize.width + OVERFLOW_TOLERANCE ||
+    windowSize.height * scale > visibleSize.height + OVERFLOW_TOLERANCE
   );
 }
 

@@ -94,7 +94,7 @@ describe('touch mapping', () => {
     ['on its side', { width: 874, height: 402 }, { width: 736, height: 369 }],
   ])('shows all four corners of a simulator %s', (_name, screenSize, viewportSize) => {
     const scale = computeContainScale(viewportSize, screenSize);
-    expect(overflowsViewport(scale, createBounds(viewportSize, screenSize))).toBe(false);
+    expect(overflowsViewport(scale, viewportSize, screenSize)).toBe(false);
   });
 });
 

@@ -1,13 +1,11 @@
 import type { MenuItem } from '@remote-mac/protocol';
-import fuzzysort from 'fuzzysort';
+
+import { foldText } from './fold-text';
+
+// A fuzzy matcher takes several frames for 5,000 items without a JIT compiler, which Hermes lacks.
+// This search only calls the engine's substring functions, and ranks without sorting.
 
 const MAX_RESULT_COUNT = 100;
-/** Below this score, the query's letters are scattered across unrelated words. */
-const MIN_SCORE = 0.3;
-const PATH_ONLY_WEIGHT = 0.6;
-const ACCENTED_LETTER_PATTERN = /[\u00c0-\u04ff\u1e00-\u1fff]/g;
-/** Letters whose stroke Unicode does not decompose. */
-const BASE_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i' };
 
 export interface TitleSegment {
   text: string;
@@ -20,40 +18,71 @@ export interface MenuMatch {
   matchedIndexes: readonly number[];
 }
 
-/** Removes Latin, Greek and Cyrillic accents. Indexes into the NFC form of `text` stay valid. */
-function removeAccents(text: string): string {
-  return text.normalize('NFC').replace(ACCENTED_LETTER_PATTERN, (letter) => {
-    return BASE_LETTERS[letter.toLowerCase()] ?? letter.normalize('NFD').charAt(0);
-  });
+interface SearchEntry {
+  item: MenuItem;
+  /** Folded, like `fullText`, which also holds the path. */
+  title: string;
+  fullText: string;
+}
+
+function containsWords(text: string, words: readonly string[]): boolean {
+  return words.every((word) => text.includes(word));
+}
+
+/** 0 is the best rank. */
+function rankTitle(title: string, phrase: string, words: readonly string[]): number {
+  if (title === phrase) return 0;
+  if (title.startsWith(phrase)) return 1;
+  if (title.includes(` ${phrase}`)) return 2;
+  return containsWords(title, words) ? 3 : 4;
+}
+
+/** Prefers an occurrence that starts a word of the title. */
+function findWordIndexes(title: string, word: string): number[] {
+  const wordStartIndex = ` ${title}`.indexOf(` ${word}`);
+  const startIndex = wordStartIndex >= 0 ? wordStartIndex : title.indexOf(word);
+  return startIndex < 0
+    ? []
+    : Array.from({ length: word.length }, (_, offset) => startIndex + offset);
 }
 
 /** A ranked search over titles and menu paths that ignores case and accents. */
 export class MenuSearch {
-  private readonly targets;
+  private readonly entries: SearchEntry[];
 
   constructor(items: readonly MenuItem[]) {
-    this.targets = items.map((item) => ({
-      item,
-      title: fuzzysort.prepare(removeAccents(item.title)),
-      path: fuzzysort.prepare(removeAccents(item.path.join(' '))),
-    }));
+    this.entries = items.map((item) => {
+      const title = foldText(item.title);
+      return { item, title, fullText: `${title} ${foldText(item.path.join(' '))}` };
+    });
   }
 
-  /** Best match first, after the matches among `recentIds`. */
+  /**
+   * The items that contain every word of `query`: those among `recentIds` first, then by rank, and
+   * within a rank in menu order.
+   */
   findMatches(query: string, recentIds: readonly string[]): MenuMatch[] {
-    const results = fuzzysort.go(removeAccents(query.trim()), this.targets, {
-      keys: ['title', 'path'],
-      limit: MAX_RESULT_COUNT,
-      threshold: MIN_SCORE,
-      scoreFn: (result) => result.score * (result[0]?.score ? 1 : PATH_ONLY_WEIGHT),
-    });
-    const matches = results.map((result) => ({
-      item: result.obj.item,
-      matchedIndexes: result[0]?.indexes ?? [],
-    }));
-    const getRecentRank = ({ item }: MenuMatch) =>
-      recentIds.includes(item.id) ? recentIds.indexOf(item.id) : recentIds.length;
-    return matches.sort((first, second) => getRecentRank(first) - getRecentRank(second));
+    const words = foldText(query).trim().split(/\s+/);
+    const phrase = words.join(' ');
+    let matches = this.entries;
+    for (const word of words) matches = matches.filter(({ fullText }) => fullText.includes(word));
+
+    const recentEntries: SearchEntry[] = [];
+    const entriesByRank: SearchEntry[][] = [[], [], [], [], []];
+    for (const entry of matches) {
+      if (recentIds.includes(entry.item.id)) recentEntries.push(entry);
+      else entriesByRank[rankTitle(entry.title, phrase, words)]?.push(entry);
+    }
+    recentEntries.sort(
+      (first, second) => recentIds.indexOf(first.item.id) - recentIds.indexOf(second.item.id),
+    );
+    return recentEntries
+      .concat(...entriesByRank)
+      .slice(0, MAX_RESULT_COUNT)
+      .map(({ item, title }) => ({
+        item,
+        matchedIndexes: words.flatMap((word) => findWordIndexes(title, word)),
+      }));
   }
 }
 

@@ -3,7 +3,7 @@ import type { MenuItem } from '@remote-mac/protocol';
 import { sizes, spacing } from '@remote-mac/theme';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BlockingState } from '../../ui/blocking-state';
@@ -12,6 +12,8 @@ import { useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { PaletteList } from './palette-list';
 import { createBrowseRows, createSearchRows, formatMenuPath } from './palette-rows';
+
+const NO_ITEMS: readonly MenuItem[] = [];
 
 interface Props {
   items: readonly MenuItem[];
@@ -26,7 +28,10 @@ export function PaletteBrowser({ items, recentIds, query, runningId, onRunComman
   const colors = useColors();
   const [path, setPath] = useState<string[]>([]);
   const isSearching = query !== '';
-  const search = useMemo(() => new MenuSearch(items), [items]);
+  // Indexing waits until the tree is on screen.
+  const deferredItems = useDeferredValue(items, NO_ITEMS);
+  const indexedItems = isSearching ? items : deferredItems;
+  const search = useMemo(() => new MenuSearch(indexedItems), [indexedItems]);
   const rows = useMemo(
     () =>
       isSearching

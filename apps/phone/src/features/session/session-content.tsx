@@ -14,23 +14,17 @@ import { ControlDock } from './controls/control-dock';
 import { GestureGuide } from './controls/gesture-guide';
 import { HiddenField } from './keyboard/hidden-field';
 import { useInputComposer } from './keyboard/use-input-composer';
+import type { SessionNavigation } from './session-navigation';
 import { StatusOverlay } from './status/status-overlay';
 import { usePanel } from './use-panel';
 import { WindowStage } from './view/window-stage';
-
-export interface SessionNavigation {
-  /** Returns to the App Picker. */
-  onExit(): void;
-  /** Leaves the host. */
-  onDisconnect(): void;
-}
 
 interface Props extends SessionNavigation {
   controller: HostController;
   session: Session;
 }
 
-export function SessionContent({ controller, session, onExit, onDisconnect }: Props) {
+export function SessionContent({ controller, session, onExit, onDisconnect, onPairAgain }: Props) {
   const services = useServices();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -59,7 +53,8 @@ export function SessionContent({ controller, session, onExit, onDisconnect }: Pr
   const isCovered = !isStreaming || panel === 'guide';
   return (
     <View style={[styles.screen, { backgroundColor: colors.black }]}>
-      <View aria-hidden={isCovered} style={styles.screen}>
+      {/* Never flattened: `aria-hidden` would then reparent the video and destroy its surface. */}
+      <View collapsable={false} aria-hidden={isCovered} style={styles.screen}>
         <View testID="viewport" onLayout={measureViewport} style={[styles.viewport, insets]}>
           {viewportSize && (
             <WindowStage
@@ -106,6 +101,7 @@ export function SessionContent({ controller, session, onExit, onDisconnect }: Pr
         session={session}
         onReconnect={() => controller.startSession(session.state.window)}
         onExit={onExit}
+        onPairAgain={onPairAgain}
         onDisconnect={onDisconnect}
       />
     </View>

@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 import { subscribe } from 'valtio';
 
 import { useServices } from '../../contexts';
-import { SessionContent, type SessionNavigation } from './session-content';
+import { SessionContent } from './session-content';
+import type { SessionNavigation } from './session-navigation';
 
 interface Props extends SessionNavigation {
   controller: HostController;

@@ -156,11 +156,13 @@ describe('ended', () => {
     expect(screen.getByRole('button', { name: 'Keyboard' })).toBeOnTheScreen();
   });
 
-  it('offers no Reconnect to a revoked phone', async () => {
-    const { host, applyChange } = await renderSession();
+  it('offers a revoked phone to pair again, and not to reconnect', async () => {
+    const { host, applyChange, pressControl, onPairAgain } = await renderSession();
     await applyChange(() => host.sendAuthentication('revoked'));
     expect(screen.getByText('Revoked')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Reconnect' })).toBeNull();
+    await pressControl('Pair again');
+    expect(onPairAgain).toHaveBeenCalled();
   });
 });
 

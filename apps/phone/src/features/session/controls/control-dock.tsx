@@ -77,10 +77,14 @@ export function ControlDock(props: Props) {
           role="button"
           aria-label="Close layout menu"
           onPress={() => onPanelChange(null)}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: colors.scrim }]}
         />
       )}
-      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.dock}>
+      <KeyboardStickyView
+        pointerEvents="box-none"
+        offset={{ opened: insets.bottom }}
+        style={styles.dock}
+      >
         <View style={styles.popovers}>
           <RefusedInputNotice session={session} />
           {panel === 'layout' ? (
@@ -121,7 +125,9 @@ export function ControlDock(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  dock: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  // On Android, gestures pass through a view without a background and would click on the desktop.
+  backdrop: { opacity: 0.25 },
+  dock: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   passThrough: { pointerEvents: 'box-none' },
   popovers: {
     width: '100%',

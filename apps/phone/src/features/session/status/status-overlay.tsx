@@ -1,7 +1,8 @@
 import type { Session, SessionEnd } from '@remote-mac/client';
 import Pause from 'lucide-react-native/icons/pause';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
@@ -12,14 +13,14 @@ import { Button } from '../../../ui/button';
 import { IconTile } from '../../../ui/icon-tile';
 import { BLOCKER_PROBLEMS, type Problem } from '../../../ui/problems';
 import { useColors } from '../../../ui/theme';
+import { VpnHint } from '../../../ui/vpn-hint';
 import { useAppState } from '../../../use-app-state';
+import type { SessionNavigation } from '../session-navigation';
 import { describeEnd } from './describe-end';
 import { ProgressCard } from './progress-card';
 
-interface Actions {
+interface Actions extends SessionNavigation {
   onReconnect(): void;
-  onExit(): void;
-  onDisconnect(): void;
 }
 
 /** Covers the window whenever it is not live. */
@@ -74,7 +75,14 @@ interface EndedProps extends Actions {
   deviceName?: string;
 }
 
-function EndedState({ reason, deviceName, onReconnect, onExit }: EndedProps) {
+function EndedState({
+  reason,
+  deviceName,
+  onReconnect,
+  onExit,
+  onDisconnect,
+  onPairAgain,
+}: EndedProps) {
   const services = useServices();
   const problem = describeEnd(reason, deviceName);
 
@@ -87,23 +95,46 @@ function EndedState({ reason, deviceName, onReconnect, onExit }: EndedProps) {
   if (!problem) return null;
   const needsPairing = reason === 'revoked' || reason === 'identityChanged';
   const actions = needsPairing ? (
-    <Button label="Continue" onPress={onExit} />
+    <>
+      <Button label="Pair again" icon={ScanLine} onPress={onPairAgain} />
+      <Button label="Back to hosts" variant="plain" onPress={onDisconnect} />
+    </>
   ) : (
     <>
       <Button label="Reconnect" icon={RotateCw} onPress={onReconnect} />
+      {reason === 'localNetworkDenied' && (
+        <Button
+          label="Open settings"
+          variant="tinted"
+          onPress={() => services.openSystemSettings()}
+        />
+      )}
       <Button label="Back to apps" variant="plain" onPress={onExit} />
     </>
   );
-  return <ProblemScreen problem={problem} actions={actions} />;
+  return (
+    <ProblemScreen problem={problem} actions={actions}>
+      {reason === 'unreachable' && <VpnHint />}
+    </ProblemScreen>
+  );
+}
+
+interface ProblemProps extends PropsWithChildren {
+  problem: Problem;
+  actions: ReactNode;
 }
 
 /** Opaque, so that a locked or revoked desktop's last frame is not left on screen. */
-function ProblemScreen({ problem, actions }: { problem: Problem; actions: ReactNode }) {
+function ProblemScreen({ problem, actions, children }: ProblemProps) {
   const backgroundColor = useColors().background;
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor, paddingTop: top }]}>
-      <BlockingState {...problem} actions={actions} />
+    <View
+      style={[StyleSheet.absoluteFill, { backgroundColor, paddingTop: top, paddingBottom: bottom }]}
+    >
+      <BlockingState {...problem} actions={actions}>
+        {children}
+      </BlockingState>
     </View>
   );
 }

@@ -53,6 +53,24 @@ it('clicks at the mapped point, and resets the native gesture', async () => {
   expect(manager.fail).toHaveBeenCalledTimes(1);
 });
 
+it('calls only worklets on the UI thread', async () => {
+  // Jest has one thread, so a call that would crash the phone's UI thread succeeds here.
+  function listPlainFunctions(worklet) {
+    return Object.entries(worklet.__closure).flatMap(([name, value]) => {
+      if (typeof value !== 'function' || /^(scheduleOnRN|withTiming|on[A-Z].*)$/.test(name))
+        return [];
+      return value.__workletHash ? listPlainFunctions(value) : [name];
+    });
+  }
+  const { pressControl } = await renderSession({ settings: { defaultLayout: 'readable' } });
+  await pressControl('Hide toolbar');
+  const handlers = ['window-gesture', 'minimap-gesture', 'handle-gesture']
+    .flatMap((testId) => Object.entries(getByGestureTestId(testId).handlers))
+    .filter(([name]) => name.startsWith('on'));
+  expect(handlers.length).toBeGreaterThan(4);
+  expect(handlers.flatMap(([, handler]) => listPlainFunctions(handler))).toEqual([]);
+});
+
 it('right-clicks on a long press, with a label and a haptic', async () => {
   const { fingers, listInput, services, advanceTime } = await renderWithTouches();
   await fingers.pressAt([60, 190]);

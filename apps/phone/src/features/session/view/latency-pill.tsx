@@ -3,7 +3,6 @@ import { radii, spacing } from '@remote-mac/theme';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
-import { useClient } from '../../../contexts';
 import { Text } from '../../../ui/text';
 import { useColors, type ColorName } from '../../../ui/theme';
 import { FloatingSurface } from '../floating-surface';
@@ -18,9 +17,8 @@ function getLatencyColor(latencyMs: number): ColorName {
 
 export function LatencyPill({ session }: { session: Session }) {
   const colors = useColors();
-  const { showLatency } = useSnapshot(useClient().settings.state);
   const { latencyMs, status } = useSnapshot(session.state);
-  if (!showLatency || latencyMs === null || status.type !== 'streaming') return null;
+  if (latencyMs === null || status.type !== 'streaming') return null;
   return (
     <FloatingSurface
       accessible

@@ -48,6 +48,7 @@ export function Minimap({ view, bounds }: Props) {
       .minDistance(0)
       .hitSlop(spacing.sm)
       .onBegin(panView)
+      .onStart(panView)
       .onUpdate(panView);
   }, [transform, moveView, bounds, mapScale]);
 
@@ -81,12 +82,12 @@ export function Minimap({ view, bounds }: Props) {
       <GestureDetector gesture={gesture}>
         <View
           collapsable={false}
-          style={[styles.map, mapSize, { backgroundColor: colors.selectedFill }]}
+          style={[styles.map, mapSize, { backgroundColor: colors.background }]}
         >
           <Animated.View
             style={[
               styles.thumb,
-              { borderColor: colors.accent, backgroundColor: colors.accentTint },
+              { borderColor: colors.accent, backgroundColor: colors.selectedFill },
               thumbPlacement,
             ]}
           />

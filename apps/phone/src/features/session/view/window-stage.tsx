@@ -34,7 +34,7 @@ interface Props extends Obstruction {
 /** The live window, and everything that is drawn in its coordinates. */
 export function WindowStage({ session, composer, viewportSize, ...obstruction }: Props) {
   const { window, geometry } = useSnapshot(session.state);
-  const { pointerMode } = useSnapshot(useClient().settings.state);
+  const { pointerMode, showLatency } = useSnapshot(useClient().settings.state);
   const inputMode = window.isSimulator ? 'simulator' : pointerMode;
   const mode = geometry ? inputMode : null;
   const canZoom = !window.isSimulator;
@@ -67,12 +67,9 @@ export function WindowStage({ session, composer, viewportSize, ...obstruction }:
     if (message) composer.sendGesture(message);
   }
 
-  // Content that is off screen only because of an open menu or the keyboard needs no minimap.
-  const windowBounds = {
-    visibleSize: viewportSize,
-    contentRect: { x: 0, y: 0, ...layout.windowSize },
-  };
-  const hasMinimap = overflowsViewport(layout.scale, windowBounds);
+  // An open menu does not count, because the view zooms out to show it.
+  const visibleSize = layout.isKeyboardOpen ? bounds.visibleSize : viewportSize;
+  const hasMinimap = overflowsViewport(layout.scale, visibleSize, layout.windowSize);
 
   return (
     <>
@@ -91,7 +88,7 @@ export function WindowStage({ session, composer, viewportSize, ...obstruction }:
       <FeedbackRing feedback={feedback} viewportWidth={viewportSize.width} />
       {mode === 'trackpad' && <TrackpadPointer view={view} pointer={pointer} />}
       <View style={styles.corner}>
-        <LatencyPill session={session} />
+        {showLatency && <LatencyPill session={session} />}
         {hasMinimap && <Minimap view={view} bounds={bounds} />}
       </View>
     </>
