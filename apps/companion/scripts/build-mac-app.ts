@@ -33,7 +33,7 @@ const runTool: RunTool = (file, args) =>
   });
 
 async function listRunningApps(): Promise<number[]> {
-  const listing = await runTool('ps', ['-xc', '-o', 'pid=,comm=']);
+  const listing = await runTool('ps', ['-xc', '-o', 'pid=', '-o', 'comm=']);
   const rows = listing.split('\n').map((line) => line.trim().split(/\s+/));
   return rows
     .filter(([, name]) => name === EXECUTABLE_NAME)

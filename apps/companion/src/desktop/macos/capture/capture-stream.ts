@@ -9,7 +9,7 @@ import type { MacContext } from '../mac-context';
 import type { CapturePlan } from './capture-plan';
 import { rewriteKeyframeSps } from './rewrite-sps';
 
-export const FIRST_FRAME_TIMEOUT_MS = 3_000;
+export const FIRST_FRAME_TIMEOUT_MS = 4_000;
 /**
  * Frames are stamped as if they came at this rate, whatever their real spacing. The rate control
  * then gives each one the same share of the bitrate, which is how a byte budget reaches it.
@@ -20,7 +20,7 @@ const MAX_BITS_PER_SECOND = 80_000_000;
 /** Further repeats of a static picture no longer sharpen it visibly. */
 export const MAX_REFINEMENT_COUNT = 8;
 const DROPPED_FRAME_RETRY_DELAY_MS = 5;
-export const MAX_CONSECUTIVE_DROP_COUNT = 300;
+const MAX_CONSECUTIVE_DROP_COUNT = 300;
 
 interface CaptureStreamListener {
   onContentChanged(): void;

@@ -11,14 +11,15 @@ import type {
   WindowCapture,
 } from '../../desktop';
 import { DesktopError } from '../../desktop-error';
+import { PlatformError } from '../bridge/platform-error';
 import type { MacContext } from '../mac-context';
 import { findMovedSourceRect, type CapturePlan } from './capture-plan';
 import { CaptureStream } from './capture-stream';
 
 /** macOS sends no event when a window moves, resizes, closes or opens a menu. */
-export const FOLLOW_INTERVAL_MS = 100;
+const FOLLOW_INTERVAL_MS = 100;
 const RETRY_DELAY_MS = 500;
-export const MAX_CONSECUTIVE_FAILURE_COUNT = 4;
+const MAX_CONSECUTIVE_FAILURE_COUNT = 4;
 /** `SCStreamError.Code.userStopped`: the owner used the menu bar's sharing indicator. */
 const STOPPED_BY_OWNER = -3817;
 
@@ -47,9 +48,18 @@ export class MacCapture implements WindowCapture {
   }
 
   /** Resolves once the first picture is there. */
-  async open(): Promise<void> {
-    await this.applyPlan();
-    this.scheduleFollow(FOLLOW_INTERVAL_MS);
+  async open(attemptCount = MAX_CONSECUTIVE_FAILURE_COUNT): Promise<void> {
+    try {
+      await this.applyPlan();
+      this.scheduleFollow(FOLLOW_INTERVAL_MS);
+    } catch (error) {
+      // A display that is still waking cannot be captured yet.
+      const isTransient = error instanceof PlatformError && error.code === 'CAPTURE_FAILED';
+      if (!isTransient || attemptCount <= 1) throw error;
+      const { clock } = this.options.context;
+      await new Promise<void>((resolve) => clock.startTimer(RETRY_DELAY_MS, resolve));
+      await this.open(attemptCount - 1);
+    }
   }
 
   setResolutionLimit(resolutionLimit: ResolutionLimit): void {

@@ -5,9 +5,11 @@ import { DesktopError } from '../../desktop-error';
 import { pollUntil } from '../../poll-until';
 import { containsPoint } from '../../rects';
 import { attributeTypes, readApplication, writeAttribute } from '../accessibility';
-import type { Bridge } from '../bridge/bridge';
 import type { WindowInfo } from '../bridge/message-values';
 import { ignoreAppRefusal } from '../bridge/platform-error';
+import type { MacContext } from '../mac-context';
+import { pressMenuItem } from '../menus/app-menus';
+import { listCommands, readMenuBar } from '../menus/read-menu-bar';
 import { findAttachedWindows } from './attached-windows';
 import { readDisplayLayout } from './displays';
 import type { WindowDirectory, WindowSnapshot } from './window-directory';
@@ -30,7 +32,7 @@ type LocatePoint = (snapshot: WindowSnapshot) => Promise<Point>;
 /** Posted events reach whatever is in front, so each one is preceded by a check of what that is. */
 export class WindowFocus {
   constructor(
-    private readonly bridge: Bridge,
+    private readonly context: MacContext,
     private readonly directory: WindowDirectory,
     private readonly elements: WindowElements,
   ) {}
@@ -60,13 +62,17 @@ export class WindowFocus {
 
   async isMinimizedOrHidden(window: WindowInfo): Promise<boolean> {
     const element = await this.elements.findElement(window);
-    const application = await readApplication(this.bridge, window.processId, visibilitySchema);
+    const application = await readApplication(
+      this.context.bridge,
+      window.processId,
+      visibilitySchema,
+    );
     return Boolean(element?.AXMinimized || application?.AXHidden);
   }
 
   /** Text would otherwise go to the password field. */
   private async assertUnlocked(): Promise<void> {
-    const { loginSession } = await this.bridge.sendRequest('getLoginSession', {});
+    const { loginSession } = await this.context.bridge.sendRequest('getLoginSession', {});
     if (loginSession.isLocked || !loginSession.isOnConsole) {
       throw new DesktopError('HOST_LOCKED', 'The login session is locked');
     }
@@ -90,7 +96,7 @@ export class WindowFocus {
   }
 
   private async hasFocus(window: WindowInfo): Promise<boolean> {
-    const application = await readApplication(this.bridge, window.processId, focusSchema);
+    const application = await readApplication(this.context.bridge, window.processId, focusSchema);
     if (!application?.AXFrontmost) return false;
     const windowElement = await this.elements.findElement(window);
     if (application.AXFocusedWindow === windowElement?.elementId) return true;
@@ -108,12 +114,12 @@ export class WindowFocus {
 
   /** Spotlight and similar panels take the keys while the app stays frontmost. */
   private async receivesKeys(targets: WindowInfo[]): Promise<boolean> {
-    const { processId } = await this.bridge.sendRequest('getFocusedProcessId', {});
+    const { processId } = await this.context.bridge.sendRequest('getFocusedProcessId', {});
     return processId === 0 || targets.some((target) => target.processId === processId);
   }
 
   private async receivesPress(targets: WindowInfo[], location: Point): Promise<boolean> {
-    const { bridge } = this;
+    const { bridge } = this.context;
     const appKitPoint = (await readDisplayLayout(bridge)).convertToAppKit(location);
     const { windowId } = await bridge.sendRequest('findWindowAtPoint', { appKitPoint });
     return targets.some((target) => target.windowId === windowId);
@@ -121,7 +127,7 @@ export class WindowFocus {
 
   /** Apps differ in which of these steps they support, so every one is tried. */
   private async raiseWindow(windowId: number): Promise<void> {
-    const { bridge } = this;
+    const { bridge } = this.context;
     const { window } = await this.directory.getSnapshot(windowId);
     const { processId } = window;
     const application = await bridge.sendRequest('getApplicationElement', { processId });
@@ -131,14 +137,23 @@ export class WindowFocus {
       ignoreAppRefusal,
     );
     await bridge.sendRequest('activateApplication', { processId });
-    // A window on another Space has no element until activation has changed the Space.
-    if (!wasRaised && !window.isOnScreen) {
-      await pollUntil(() => this.raiseWithinApp(window), RAISE_TIMEOUT_MS);
-    }
+    if (wasRaised || window.isOnScreen) return;
+    // A window on another Space has no element until the Space has changed.
+    await this.selectInWindowMenu(window).catch(ignoreAppRefusal);
+    await pollUntil(() => this.raiseWithinApp(window), RAISE_TIMEOUT_MS);
+  }
+
+  /** Activation keeps the current Space when the app has a window there, and this does not. */
+  private async selectInWindowMenu({ processId, title }: WindowInfo): Promise<void> {
+    const { menus } = await readMenuBar(this.context, processId);
+    const items = menus.find((menu) => menu.title === 'Window')?.children ?? [];
+    // The windows are listed after the commands.
+    const item = listCommands(items).findLast((command) => command.title === title);
+    if (item) await pressMenuItem(this.context.bridge, item.index);
   }
 
   private async raiseWithinApp(window: WindowInfo): Promise<boolean> {
-    const { bridge } = this;
+    const { bridge } = this.context;
     const element = await this.elements.findElement(window);
     if (!element) return false;
     const { elementId } = element;

@@ -14,6 +14,6 @@ export interface WindowServices {
 export function createWindowServices(context: MacContext, ownProcessId: number): WindowServices {
   const directory = new WindowDirectory(context.bridge, ownProcessId);
   const elements = new WindowElements(context.bridge);
-  const focus = new WindowFocus(context.bridge, directory, elements);
+  const focus = new WindowFocus(context, directory, elements);
   return { directory, elements, focus, contentRects: new ContentRects(context, elements) };
 }
