@@ -5,7 +5,6 @@ const DARK_BACKGROUND = '#0B0D11';
 
 /** Expo also loads these variables from apps/phone/.env.local. */
 function readSetting(name: string, pattern: RegExp, example: string): string | undefined {
-  // eslint-disable-next-line expo/no-dynamic-env-var -- This file runs in Node, not in the bundle.
   const value = process.env[name]?.trim();
   if (!value) return undefined;
   if (!pattern.test(value))
