@@ -39,6 +39,15 @@ test('streaming and its controls', async ({ phone, companion, desktop, captureSc
 test('gestures', async ({ phone, page, companion, desktop, captureScreen }) => {
   await phone.openPaired(companion);
   const session = await openSession(phone, EDITOR);
+  // The feedback fades faster than a screenshot is taken.
+  const content = '[data-testid="gesture-feedback"] > * { opacity: 1 !important }';
+  const feedbackStyle = await page.addStyleTag({ content });
+  await session.holdAt({ x: 150, y: 330 });
+  await expect.poll(() => desktop.editor.contextMenu).not.toBeNull();
+  await captureScreen('session-right-click');
+  await feedbackStyle.evaluate((element: Element) => element.remove());
+  await session.tapAt({ x: 40, y: 200 });
+
   await session.holdAt({ x: 330, y: 330 });
   await expect.poll(async () => (await session.measurePicture()).height).toBeLessThan(700);
   await captureScreen('session-context-menu');

@@ -1,9 +1,11 @@
 import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
+import { measureDistance } from '@remote-mac/client';
 import type { Point, Rect, Size } from '@remote-mac/protocol';
 
 import type { Phone } from './phone';
 
 const SLIDE_STEP_COUNT = 10;
+const TOUCH_SLOP = 10;
 const FINGER_SPACING = 60;
 /** Longer than the timeouts for a second finger and for the velocity of a flick. */
 const REST_DURATION_MS = 200;
@@ -173,6 +175,12 @@ export class SessionPage {
         };
       });
       events.push(this.dispatchTouch('touchMove', points));
+      // The first steps are queued behind the press, so that it cannot become a long press. The
+      // rest are sent one by one, because Chromium merges queued moves into one jump.
+      const [start, point] = [starts[0], points[0]];
+      const isPressPending =
+        points.length === 1 && start && point && measureDistance(start, point) <= TOUCH_SLOP;
+      if (!isPressPending) await Promise.all(events);
     }
     await Promise.all(events);
     await this.waitInPage(REST_DURATION_MS);

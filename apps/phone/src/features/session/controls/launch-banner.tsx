@@ -12,12 +12,23 @@ import { Text } from '../../../ui/text';
 import { useAnnouncement } from '../../../ui/use-announcement';
 import { FloatingSurface } from '../floating-surface';
 
+/** A longer name would push the rest of the message out of the banner's two lines. */
+const MAX_NAME_LENGTH = 20;
+
+function truncateName(appName: string): string {
+  const characters = [...appName];
+  if (characters.length <= MAX_NAME_LENGTH) return appName;
+  return `${characters.slice(0, MAX_NAME_LENGTH - 1).join('')}…`;
+}
+
 /** Offers an app that has just been launched on the host. It never switches by itself. */
 export function LaunchBanner({ controller }: { controller: HostController }) {
   const { windows, images } = controller;
   const { launchedWindow } = useSnapshot(windows.state);
   const { icons } = useSnapshot(images.state);
-  const message = launchedWindow ? `${launchedWindow.appName} just launched` : undefined;
+  const message = launchedWindow
+    ? `${truncateName(launchedWindow.appName)} just launched`
+    : undefined;
   useAnnouncement(message);
 
   useEffect(() => {

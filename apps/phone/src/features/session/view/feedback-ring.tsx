@@ -43,7 +43,7 @@ export function FeedbackRing({ feedback, viewportWidth }: Props) {
   });
 
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View testID="gesture-feedback" aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
       <Animated.View style={[styles.ring, { borderColor: colors.accent }, ringPlacement]}>
         <View style={[styles.ringFill, { backgroundColor: colors.accent }]} />
       </Animated.View>

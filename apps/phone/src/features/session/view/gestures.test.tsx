@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { renderSession } from '../../../../test/render-session';
 
@@ -45,6 +46,10 @@ async function renderWithTouches(options = {}) {
   };
   return { ...setup, fingers, manager };
 }
+
+beforeEach(() => {
+  useKeyboardState.mockImplementation((selector) => selector({ height: 0 }));
+});
 
 it('clicks at the mapped point, and resets the native gesture', async () => {
   const { fingers, listInput, manager } = await renderWithTouches();
@@ -181,6 +186,21 @@ it('shows a context menu that extends past the window, and taps it', async () =>
   await applyChange(() => host.sendFrame(windowSize, { geometry }));
   await fingers.tapAt([380, 400]);
   expect(listInput()).toMatchObject([{ kind: 'tap', x: 950, y: 500 }]);
+});
+
+it('keeps the last tap above the keyboard and the controls', async () => {
+  const { fingers, listInput, pressControl, applyChange } = await renderWithTouches();
+  await fingers.tapAt([200, 600]);
+  // 300 points of it are inside the viewport, which ends above the 34-point home bar.
+  useKeyboardState.mockImplementation((selector) => selector({ height: 334 }));
+  await pressControl('Keyboard');
+  const layout = { height: 120 };
+  await applyChange(() =>
+    fireEvent(screen.getByTestId('controls'), 'layout', { nativeEvent: { layout } }),
+  );
+  // The visible area is 380 points high, and the tap is revealed with a margin of 40.
+  await fingers.tapAt([100, 340]);
+  expect(listInput()).toMatchObject([{ y: 900 }, { y: 900 }]);
 });
 
 it('clicks at the moved pointer in trackpad mode', async () => {
