@@ -43,7 +43,6 @@ export function startPhonePreview(options: PreviewOptions): PhonePreview {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
-      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_PUBLIC_DEV_API_URL: devApiUrl,
       EXPO_PUBLIC_DIAGNOSTICS_URL: diagnosticsUrl,
     },

@@ -12,14 +12,19 @@ const START_TIMEOUT_MS = 600_000;
 /** Runs `npm run dev` in its own process group, with no display, D-Bus or database. */
 export async function startDevProcess(devArguments: string[]) {
   const dataDirectory = await mkdtemp(path.join(os.tmpdir(), 'remote-mac-dev-'));
-  const { PATH, HOME, TMPDIR } = process.env;
   const child = spawn(
     'npm',
     ['run', '--silent', 'dev', '--', '--data-directory', dataDirectory, ...devArguments],
     {
       cwd: PROJECT_DIRECTORY,
       // `CI` stops Expo from reloading the page when a file changes.
-      env: { PATH, HOME, TMPDIR, CI: '1', npm_config_update_notifier: 'false' },
+      env: {
+        PATH: process.env.PATH,
+        HOME: os.homedir(),
+        TMPDIR: os.tmpdir(),
+        CI: '1',
+        npm_config_update_notifier: 'false',
+      },
       detached: true,
     },
   );

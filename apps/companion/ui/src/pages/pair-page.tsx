@@ -11,7 +11,7 @@ import type { PageProps } from '../page-props';
 import { getPairingFailure } from './pairing-failure';
 import { PairingPanel } from './pairing-panel';
 
-/** Keeps a pairing code alive while mounted. Returns a function that replaces the code. */
+/** Keeps a pairing code alive while mounted. The returned callback replaces the code. */
 function useOffer(): () => void {
   const [refreshCount, setRefreshCount] = useState(0);
   useEffect(() => {
