@@ -1,9 +1,9 @@
+/* global __dirname */
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
   '@scure',
   'lucide-react-native',
   'nanoid',
@@ -33,8 +33,15 @@ function createProject(platform) {
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
+      // These are plain JavaScript already, and compiling them slows every run with a cold cache.
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
+      '/node_modules/react-native-(gesture-handler|screens|svg)/lib/commonjs/.+\\.js$',
     ],
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

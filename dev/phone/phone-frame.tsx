@@ -21,12 +21,14 @@ export function PhoneFrame() {
       <iframe
         title="Phone"
         src={location.href}
-        allow="clipboard-read; clipboard-write"
         style={{ ...styles.phone, ...size, transform: `translate(-50%, -50%) scale(${scale})` }}
       />
       <button onClick={() => setIsLandscape(!isLandscape)} style={styles.button}>
         Rotate
       </button>
+      <p style={styles.hint}>
+        The scanner reads the companion’s current code, or one that you paste.
+      </p>
     </main>
   );
 }
@@ -51,5 +53,13 @@ const styles = {
     background: 'light-dark(#FFFFFF, #14161A)',
     font: '600 14px system-ui',
     cursor: 'pointer',
+  },
+  hint: {
+    position: 'absolute',
+    top: 56,
+    right: 16,
+    width: 130,
+    textAlign: 'right',
+    font: '12px/16px system-ui',
   },
 } satisfies Record<string, CSSProperties>;

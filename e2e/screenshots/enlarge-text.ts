@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 /**
  * Imitates a system text size of 200%, which react-native-web ignores. The limits for titles and
- * headings are those of the app's Text component. Resolves with a function that undoes it.
+ * headings are those of the app's Text component. Call the result to undo it.
  */
 export async function enlargeText(page: Page): Promise<() => Promise<void>> {
   const styleElement = await page.evaluateHandle(() => {

@@ -14,7 +14,12 @@ export function BiometricLock({ lock, children }: PropsWithChildren<{ lock: AppL
   const { isLocked } = useSnapshot(lock.state);
   return (
     <>
-      <View aria-hidden={isLocked} style={[styles.content, isLocked && styles.hidden]}>
+      {/* A flattened view would move its native children each time the lock changes its props. */}
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        style={[styles.content, isLocked && styles.hidden]}
+      >
         {children}
       </View>
       {isLocked && (

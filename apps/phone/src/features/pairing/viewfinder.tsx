@@ -58,7 +58,7 @@ export function Viewfinder(scannerProps: Pick<ScannerProps, 'onScan' | 'onUnavai
       <PairFrame isTransparent>
         <ScreenBody isCentered actions={!isShortScreen && setupButton}>
           <View style={styles.centered}>{corners}</View>
-          <View style={[styles.caption, { backgroundColor: colors.scrim }]}>
+          <View style={[styles.caption, { backgroundColor: colors.floatingSurface }]}>
             <Message
               title="Scan the code on your desktop"
               message="In the companion, choose Pair a phone."

@@ -106,9 +106,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
+    gap: spacing.md,
     margin: CELL_PADDING,
     padding: spacing.md,
   },
-  labels: { flexGrow: 1, flexBasis: '40%' },
+  labels: { flexGrow: 1, flexBasis: '33%' },
 });

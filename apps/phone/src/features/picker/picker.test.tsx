@@ -220,7 +220,7 @@ describe('after a session', () => {
     return phone;
   }
 
-  async function closeStreamedWindow() {
+  async function closeStreamedWindow(remainingWindows = [TERMINAL]) {
     const phone = await streamEditor();
     await phone.applyChange(() => {
       phone.host.sendMessage({
@@ -228,7 +228,7 @@ describe('after a session', () => {
         sessionId: phone.host.sessionId,
         reason: 'windowClosed',
       });
-      phone.host.setWindows([TERMINAL]);
+      phone.host.setWindows(remainingWindows);
     });
     return phone;
   }
@@ -280,16 +280,8 @@ describe('after a session', () => {
   });
 
   it('an app that relaunches before the picker shows still opens', async () => {
-    const phone = await streamEditor();
+    const phone = await closeStreamedWindow([TERMINAL, { ...EDITOR, windowId: 50 }]);
 
-    await phone.applyChange(() => {
-      phone.host.sendMessage({
-        t: 'session.ended',
-        sessionId: phone.host.sessionId,
-        reason: 'windowClosed',
-      });
-      phone.host.setWindows([TERMINAL, { ...EDITOR, windowId: 50 }]);
-    });
     await phone.layOutSession();
 
     expect(phone.host.listMessages('session.start').at(-1)).toMatchObject({ windowId: 50 });
