@@ -10,11 +10,10 @@ const MARGIN_PIXELS = 100;
 export async function renderAppIcon(svgPath: string): Promise<Buffer> {
   const artworkPixels = ICON_SIZE_PIXELS - 2 * MARGIN_PIXELS;
   const image = await loadImage(await readFile(svgPath));
-  // An SVG is rasterized at the image's size.
-  image.width = artworkPixels;
-  image.height = artworkPixels;
   const canvas = createCanvas(ICON_SIZE_PIXELS, ICON_SIZE_PIXELS);
-  canvas.getContext('2d').drawImage(image, MARGIN_PIXELS, MARGIN_PIXELS);
+  canvas
+    .getContext('2d')
+    .drawImage(image, MARGIN_PIXELS, MARGIN_PIXELS, artworkPixels, artworkPixels);
   return createChunk('icns', createChunk('ic10', await canvas.encode('png')));
 }
 

@@ -10,13 +10,13 @@ import { FakePlatformError } from './fake-platform-error';
 
 export const APP_PROCESS_ID = 999;
 
-type Reply<Name extends Method> = Omit<Result<Name>, never> | { payload: Uint8Array };
+type Reply<Name extends Method> = Result<Name> | { payload: Uint8Array } | undefined;
 
 export type Handlers = {
   [Name in Method]: (
     params: Params<Name>,
     payload: Buffer,
-  ) => Reply<Name> | void | Promise<Reply<Name> | void>;
+  ) => Reply<Name> | Promise<Reply<Name>> | Promise<void>;
 };
 
 /** The counterpart of RequestRouter.swift. A request with no effect here shows in `app.requests`. */
@@ -81,18 +81,15 @@ export function createHandlers(app: FakeMacApp): Handlers {
       return { processId: window ? server.getProcessId(window) : 0 };
     },
 
-    startCapture: ({ captureId, source, pixelSize }) => {
+    startCapture: async ({ captureId, source, pixelSize }) => {
       const capture = new FakeCapture(server, source, pixelSize, () =>
         app.sendEvent({ frameAvailable: { captureId } }),
       );
       captures.set(captureId, capture);
       capture.announceFrame();
     },
-    moveCapture: ({ captureId, sourceRect }) => getCapture(captureId).moveSource(sourceRect),
-    encodeFrame: async ({ captureId, options: { isKeyframe } }) => ({
-      isKeyframe,
-      payload: await getCapture(captureId).encodeFrame(isKeyframe),
-    }),
+    moveCapture: async ({ captureId, sourceRect }) => getCapture(captureId).moveSource(sourceRect),
+    encodeFrame: ({ captureId, options }) => getCapture(captureId).encodeFrame(options.isKeyframe),
     stopCapture: async ({ captureId }) => {
       const capture = captures.get(captureId);
       captures.delete(captureId);

@@ -2,26 +2,27 @@ import { createCanvas } from '@napi-rs/canvas';
 import type { Rect, Size } from '@remote-mac/protocol';
 
 import type { CaptureSource } from '../../../apps/companion/src/desktop/macos/bridge/message-values';
-import { ColorConverter } from '../../../apps/companion/src/encoding/color-converter';
 import type { Picture } from '../../../apps/companion/src/encoding/picture-source';
-import { listBands } from '../../../apps/companion/src/encoding/video-frames';
-import { X264Encoder } from '../../../apps/companion/src/encoding/x264-encoder';
+import { SoftwareCapture } from '../../../apps/companion/src/encoding/software-capture';
 import { registerFonts } from '../desktop/drawing/fonts';
 import type { FakeWindow } from '../desktop/fake-window';
 import { FakePlatformError } from './fake-platform-error';
 import type { FakeWindowServer } from './fake-window-server';
 
 const NO_CAPTURE_SOURCE = -3815;
-const QUANTIZER = 24;
+const TARGET_BYTES = 200_000;
+const NO_DOWNSCALING = {
+  pixelsPerPoint: 1,
+  decoderLimits: { maxWidth: 4096, maxHeight: 4096, maxPixelCount: 4096 * 4096 },
+};
 
 /** A ScreenCaptureKit stream with its encoder. It ignores the bitrate, and encodes real H.264. */
 export class FakeCapture {
-  private readonly converter: ColorConverter;
-  private readonly encoder: X264Encoder;
+  private readonly encoder: SoftwareCapture;
   /** Back to front. */
   private readonly windows: FakeWindow[];
   private isFrameAnnounced = false;
-  private encoding: Promise<unknown> = Promise.resolve();
+  private frameCount = 0;
 
   constructor(
     private readonly server: FakeWindowServer,
@@ -31,8 +32,11 @@ export class FakeCapture {
   ) {
     this.windows = this.selectWindows().toReversed();
     if (this.windows.length === 0) throw new FakePlatformError(NO_CAPTURE_SOURCE);
-    this.converter = new ColorConverter({ pixelSize, format: 'rgba' }, pixelSize);
-    this.encoder = new X264Encoder(pixelSize);
+    this.encoder = new SoftwareCapture(
+      { readPicture: async () => this.drawPicture(), close: async () => undefined },
+      NO_DOWNSCALING,
+      { onContentChanged: () => undefined, onStopped: () => undefined },
+    );
     for (const window of this.windows) window.events.on('contentChanged', this.announceFrame);
   }
 
@@ -46,21 +50,19 @@ export class FakeCapture {
     this.announceFrame();
   }
 
-  encodeFrame(isKeyframe: boolean): Promise<Uint8Array> {
+  async encodeFrame(isKeyframe: boolean): Promise<{ isKeyframe: boolean; payload: Uint8Array }> {
     this.isFrameAnnounced = false;
-    const picture = this.drawPicture();
-    this.converter.convertRows(picture, picture.changedRows);
-    const coding = { quantizer: QUANTIZER, isKeyframe, bands: listBands(picture.changedRows) };
-    const accessUnit = this.encoder.encodePicture(this.converter.outputFrame, coding);
-    this.encoding = accessUnit;
-    return accessUnit;
+    const frame = await this.encoder.encodeFrame({
+      targetBytes: TARGET_BYTES,
+      purpose: 'update',
+      isKeyframe,
+    });
+    return { isKeyframe: frame?.isKeyframe ?? false, payload: frame?.data ?? new Uint8Array() };
   }
 
   async stop(): Promise<void> {
     for (const window of this.windows) window.events.off('contentChanged', this.announceFrame);
-    await this.encoding;
-    this.encoder.close();
-    this.converter.close();
+    await this.encoder.close();
   }
 
   private selectWindows(): FakeWindow[] {
@@ -100,13 +102,16 @@ export class FakeCapture {
       window.drawWindow(context);
       context.restore();
     }
+    // VideoToolbox encodes a repeated picture too, and the software encoder needs a change for that.
+    this.frameCount += 1;
+    const pixels = canvas.data().fill((this.frameCount % 2) * 255, 0, 3);
     return {
-      pixels: canvas.data(),
+      pixels,
       format: 'rgba',
       stride: pixelSize.width * 4,
       pixelSize,
-      windowSize: rect,
-      captureRect: rect,
+      windowSize: pixelSize,
+      captureRect: { x: 0, y: 0, ...pixelSize },
       changedRows: { top: 0, bottom: pixelSize.height },
     };
   }

@@ -32,7 +32,7 @@ process.on('message', async (message) => {
   if (command.type === 'runProgram') await app.runProgram(command.file, command.args);
   if (command.type === 'crashOnClipboardRead') app.handlers.readClipboard = () => process.exit(1);
   if (command.type === 'ignoreClipboardRead')
-    app.handlers.readClipboard = () => new Promise(() => undefined);
+    app.handlers.readClipboard = () => new Promise<void>(() => undefined);
   process.send?.('done');
 });
 process.stdin.on('end', () => process.exit(0));

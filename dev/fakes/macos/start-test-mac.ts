@@ -30,11 +30,11 @@ export async function startTestMac(options: TestMacOptions = {}) {
   const bridge = new Bridge(appOutput, appInput, clock);
   const context: MacContext = { bridge, runProgram: app.runProgram, clock, logger };
   const desktop = await openMacDesktop(context, store, signatureId);
-  async function close(): Promise<void> {
+  async function closeMac(): Promise<void> {
     await desktop.close();
     await app.close();
   }
-  return { app, context, desktop, close };
+  return { app, context, desktop, close: closeMac };
 }
 
 /** A `MacDesktop` whose double is a child process, reached over real pipes. */
@@ -58,10 +58,10 @@ export async function startTestMacProcess(clock: Clock = systemClock, args: stri
     logger,
   };
   const desktop = await openMacDesktop(context, new MemorySecretStore(), 'build 1');
-  async function close(): Promise<void> {
+  async function closeMac(): Promise<void> {
     await desktop.close();
     child.kill();
     await exit;
   }
-  return { context, desktop, sendCommand, close };
+  return { context, desktop, sendCommand, close: closeMac };
 }

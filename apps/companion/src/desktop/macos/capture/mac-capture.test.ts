@@ -53,6 +53,15 @@ it('refines a static picture a fixed number of times', async () => {
   expect(refinementCount).toBe(MAX_REFINEMENT_COUNT);
 });
 
+it('rewrites the SPS of a keyframe', async () => {
+  const { app, encodeFrame } = await openEditorCapture();
+  const payload = Buffer.from('0000000127640028ac56c0780227e59a80808081', 'hex');
+  app.handlers.encodeFrame = () => ({ isKeyframe: true, payload });
+  expect(Buffer.from((await encodeFrame())!.data).toString('hex')).toBe(
+    '0000000127640028ac56c0780227e59a80808083682010b8',
+  );
+});
+
 it('offers a dropped keyframe again', async () => {
   const { app, state, encodeFrame } = await openEditorCapture();
   const { encodeFrame: encodeNormally } = app.handlers;
