@@ -216,5 +216,8 @@ function spreadFingers({ x, y }: Point, distance: number): Point[] {
 export async function openSession(phone: Phone, windowName: string | RegExp): Promise<SessionPage> {
   await phone.openPicker();
   await phone.openWindow(windowName);
-  return new SessionPage(phone);
+  await expect(phone.getHeading('Connecting…')).toBeHidden();
+  const session = new SessionPage(phone);
+  await session.measurePicture();
+  return session;
 }

@@ -1,6 +1,6 @@
 import type { Point, Rect, Size } from '@remote-mac/protocol';
 
-// A function marked 'worklet' also runs on the phone's UI thread. The compiler turns it into a
+// Code marked 'worklet' also runs on the phone's UI thread. The compiler makes each worklet a
 // constant that captures its callees, so it can call only worklets that are declared above it.
 
 /** Viewport point = window point × `scale` + `offset`. */
