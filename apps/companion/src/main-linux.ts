@@ -6,7 +6,7 @@ import { Command, InvalidArgumentError } from 'commander';
 import { pino } from 'pino';
 
 import { DEFAULT_PORT } from './defaults';
-import { logFailure, runInBackground } from './errors';
+import { logFailure } from './errors';
 import { openInBrowser } from './linux/open-in-browser';
 import { getDisplayName } from './linux/session-environment';
 import { SingleInstance } from './linux/single-instance';
@@ -75,7 +75,10 @@ async function main(): Promise<void> {
       stopWithMessage('The X server closed the connection, so the companion stopped.'),
     addCleanup: (cleanup) => cleanups.push(cleanup),
   });
-  const openWindow = () => runInBackground(logger, 'Opening the browser', openInBrowser(windowUrl));
+  const openWindow = () =>
+    openInBrowser(windowUrl).catch(() =>
+      console.error(`Cannot run xdg-open. Open this in your browser: ${windowUrl}`),
+    );
   instance.onWindowRequested(openWindow);
   if (options.open) openWindow();
   console.log(`The companion is running. Press Ctrl-C to stop it.\nIts window: ${windowUrl}`);

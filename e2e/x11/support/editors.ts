@@ -7,9 +7,10 @@ import { waitUntil } from '../../../dev/fakes/wait-until';
 import { type LaunchedApp, launchApp } from './open-desktop';
 import { stopProcess, type VirtualDesktop } from './virtual-desktop';
 
-/** A GTK editor and a Qt editor, each started as a process of its own. */
+/** Two GTK editors and a Qt editor, each started as a process of its own. */
 const EDITOR_COMMANDS = {
   mousepad: ['mousepad', '--disable-server'],
+  geany: ['geany', '--new-instance'],
   featherpad: ['featherpad', '--standalone'],
 };
 

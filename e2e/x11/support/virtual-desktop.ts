@@ -1,14 +1,16 @@
 import { type ChildProcess, execFile, spawn, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 
 import type { Size } from '@remote-mac/protocol';
 
 import { waitUntil } from '../../../dev/fakes/wait-until';
+
+export const ACCESSIBILITY_SERVICE_PATH = '/usr/share/dbus-1/services/org.a11y.Bus.service';
 
 const START_TIMEOUT_MS = 30_000;
 const MAX_OUTPUT_BYTES = 128 * 1024 * 1024;
@@ -89,10 +91,23 @@ export class VirtualDesktop {
     return stdout;
   }
 
-  /** Starts a D-Bus daemon, and resolves with its address. */
-  startBus(socketName: string): Promise<string> {
-    const address = `unix:path=${join(this.homeDirectory, socketName)}`;
-    const args = ['--session', '--nofork', '--print-address', `--address=${address}`];
+  /** Starts a D-Bus daemon that activates no service but AT-SPI, and resolves with its address. */
+  async startBus(name: string): Promise<string> {
+    const directory = join(this.homeDirectory, name);
+    await cp(ACCESSIBILITY_SERVICE_PATH, join(directory, basename(ACCESSIBILITY_SERVICE_PATH)));
+    const configPath = join(directory, 'bus.conf');
+    await writeFile(
+      configPath,
+      `<busconfig>
+        <type>session</type>
+        <listen>unix:path=${join(directory, 'socket')}</listen>
+        <servicedir>${directory}</servicedir>
+        <policy context="default">
+          <allow send_destination="*"/><allow receive_sender="*"/><allow own="*"/>
+        </policy>
+      </busconfig>`,
+    );
+    const args = ['--nofork', '--print-address', `--config-file=${configPath}`];
     return readFirstLine(
       this.startProcess('dbus-daemon', args, { stdio: ['ignore', 'pipe', 'ignore'] }),
     );

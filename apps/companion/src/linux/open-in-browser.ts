@@ -1,9 +1,8 @@
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer, type ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
-
-import open from 'open';
 
 import { LOOPBACK_ADDRESS } from '../admin/request-guards';
 
@@ -22,7 +21,14 @@ export async function openInBrowser(secretUrl: string): Promise<void> {
   await once(server.listen(0, LOOPBACK_ADDRESS).unref(), 'listening');
   setTimeout(() => server.close(), REDIRECT_LIFETIME_MS).unref();
   const address = server.address();
-  if (typeof address === 'object') await open(`http://${LOOPBACK_ADDRESS}:${address?.port}/`);
+  if (address === null || typeof address === 'string') throw new Error('Server has no TCP port');
+  // Detached, so that a browser that it starts outlives the companion.
+  const opener = spawn('xdg-open', [`http://${LOOPBACK_ADDRESS}:${address.port}/`], {
+    detached: true,
+    stdio: 'ignore',
+  });
+  opener.unref();
+  await once(opener, 'spawn');
 }
 
 async function sendRedirect(socket: Socket, response: ServerResponse, location: string) {

@@ -36,10 +36,10 @@ import { AppMenus } from './menus/app-menus';
 import { convertToPixels, convertToPoints } from '../rects';
 import { getEmulatorShortcut } from './windows/android-emulator';
 import { describeWindow } from './windows/describe-window';
-import { readProcessId } from './windows/process-info';
+import { getPublicWindowId, getXWindowId } from './windows/public-window-id';
 import { readAppIcon } from './windows/read-app-icon';
 import { readDisplayScale } from './windows/read-display-scale';
-import { findManagedWindow, getManagedWindow, type ManagedWindow } from './windows/screen-snapshot';
+import { findManagedWindow, type ManagedWindow } from './windows/screen-snapshot';
 import { ScreenTracker } from './windows/screen-tracker';
 import { watchWindowList } from './windows/window-list-watcher';
 import { WindowManager } from './windows/window-manager';
@@ -52,12 +52,13 @@ export interface X11DesktopOptions {
   sessionBusAddress?: string;
   /** Closed with the desktop. Without it, the desktop never reports being locked or asleep. */
   loginSession?: LoginSession;
-  /** A browser window whose title contains this shows the companion, and is out of the phone's reach. */
+  /** A browser window whose title contains this shows the companion, and is neither listed nor controlled. */
   companionTitle?: string;
   /** The X server ended the connection. Every call but `close` rejects from now on. */
   onDisconnected?: () => void;
 }
 
+/** A `publicId` is a window id of the `Desktop` interface, and a `windowId` one of the X server. */
 export class X11Desktop implements Desktop {
   readonly platform = 'linux';
   private readonly events = new EventEmitter<{ event: [DesktopEvent] }>();
@@ -79,7 +80,9 @@ export class X11Desktop implements Desktop {
     this.windowManager = new WindowManager(connection, this.tracker);
     this.focusGuard = new FocusGuard(connection, this.tracker, this.windowManager);
     this.pointer = new Pointer(connection);
-    this.keyboard = new Keyboard(connection, (windowId) => this.focusWindow(windowId));
+    this.keyboard = new Keyboard(connection, (windowId) =>
+      this.focusGuard.focusWindow(windowId, null),
+    );
     this.clipboardOwner = new ClipboardOwner(connection);
     this.menus = new AppMenus(options.sessionBusAddress);
     connection.on('disconnect', () => options.onDisconnected?.());
@@ -101,6 +104,7 @@ export class X11Desktop implements Desktop {
       const emitChange = () => desktop.events.emit('event', { type: 'windowsChanged' });
       desktop.cleanups.push(await watchWindowList(desktop.tracker, options.logger, emitChange));
       desktop.cleanups.push(await startInputWatchdog(options.displayName));
+      await desktop.menus.enableAccessibility();
       return desktop;
     } catch (error) {
       connection.close();
@@ -142,69 +146,69 @@ export class X11Desktop implements Desktop {
     return descriptions.filter((window) => window !== null).reverse();
   }
 
-  async getAppIcon(windowId: number): Promise<EncodedImage | null> {
-    await this.getWindow(windowId);
+  async getAppIcon(publicId: number): Promise<EncodedImage | null> {
+    const { windowId } = await this.getWindow(publicId);
     return catchRequestError(readAppIcon(this.connection, windowId));
   }
 
-  async captureThumbnail(windowId: number, maxWidthPixels: number): Promise<EncodedImage | null> {
-    await this.getWindow(windowId);
+  async captureThumbnail(publicId: number, maxWidthPixels: number): Promise<EncodedImage | null> {
+    const { windowId } = await this.getWindow(publicId);
     return captureThumbnail(await this.openPictureSource(windowId), maxWidthPixels);
   }
 
-  async getWindowFrame(windowId: number): Promise<Rect> {
-    return convertToPoints((await this.getWindow(windowId)).frame, this.pixelsPerPoint);
+  async getWindowFrame(publicId: number): Promise<Rect> {
+    return convertToPoints((await this.getWindow(publicId)).frame, this.pixelsPerPoint);
   }
 
-  async setWindowFrame(windowId: number, frame: Rect): Promise<Rect> {
+  async setWindowFrame(publicId: number, frame: Rect): Promise<Rect> {
+    const { windowId } = await this.getWindow(publicId);
     const pixelFrame = convertToPixels(frame, this.pixelsPerPoint);
-    return convertToPoints(
-      await this.windowManager.setFrame(windowId, pixelFrame),
-      this.pixelsPerPoint,
-    );
+    const grantedFrame = await this.windowManager.setFrame(windowId, pixelFrame);
+    return convertToPoints(grantedFrame, this.pixelsPerPoint);
   }
 
   async openCapture(
-    windowId: number,
+    publicId: number,
     resolutionLimit: ResolutionLimit,
     listener: CaptureListener,
   ): Promise<WindowCapture> {
-    await this.getWindow(windowId);
+    const { windowId } = await this.getWindow(publicId);
     await this.windowManager.activateWindow(windowId);
     const source = await this.openPictureSource(windowId);
     return openWindowCapture(source, windowId, resolutionLimit, listener);
   }
 
-  async focusWindow(windowId: number, point?: Point): Promise<void> {
+  async focusWindow(publicId: number, point?: Point): Promise<void> {
+    const { windowId } = await this.getWindow(publicId);
     await this.focusGuard.focusWindow(windowId, point ? this.getPixelOffset(point) : null);
     // A browser can switch to the companion's tab while it is streamed.
-    if (this.showsCompanion(getManagedWindow(await this.tracker.getSnapshot(), windowId))) {
-      throw new DesktopError('FOCUS_FAILED', `Window ${windowId} shows the companion`);
+    if (this.showsCompanion(await this.getWindow(publicId))) {
+      throw new DesktopError('FOCUS_FAILED', `Window ${publicId} shows the companion`);
     }
   }
 
-  async sendPointer(windowId: number, action: PointerAction): Promise<void> {
+  async sendPointer(publicId: number, action: PointerAction): Promise<void> {
     try {
-      await this.pointer.sendAction(action, await this.getRootPosition(windowId, action.point));
-      // A click-to-focus window manager holds each press back, and later keys would overtake it.
-      if (action.type === 'down') await this.windowManager.waitUntilIdle();
+      await this.pointer.sendAction(action, await this.getRootPosition(publicId, action.point));
     } catch (error) {
       // The press may have closed the window, and the button must not stay down.
       this.pointer.releaseAll();
       throw error;
     }
+    // A click-to-focus window manager holds each click back, and later keys would overtake it.
+    if (action.type === 'up') await this.windowManager.waitUntilIdle();
   }
 
-  async sendScroll(windowId: number, point: Point, delta: Point): Promise<void> {
-    await this.pointer.sendScroll(await this.getRootPosition(windowId, point), delta);
+  async sendScroll(publicId: number, point: Point, delta: Point): Promise<void> {
+    await this.pointer.sendScroll(await this.getRootPosition(publicId, point), delta);
   }
 
-  typeText(windowId: number, text: string): Promise<void> {
-    return this.keyboard.typeText(windowId, text);
+  typeText(publicId: number, text: string): Promise<void> {
+    return this.keyboard.typeText(getXWindowId(publicId), text);
   }
 
-  pressKey(windowId: number, key: string, modifiers: readonly Modifier[]): Promise<void> {
-    return this.keyboard.pressKey(windowId, key, modifiers);
+  pressKey(publicId: number, key: string, modifiers: readonly Modifier[]): Promise<void> {
+    return this.keyboard.pressKey(getXWindowId(publicId), key, modifiers);
   }
 
   async releaseInput(): Promise<void> {
@@ -213,13 +217,12 @@ export class X11Desktop implements Desktop {
     await this.connection.synchronize();
   }
 
-  async readMenus(windowId: number): Promise<MenuTree> {
-    const window = await this.getWindow(windowId);
-    return this.menus.readMenus(window, await readProcessId(this.connection, windowId));
+  async readMenus(publicId: number): Promise<MenuTree> {
+    return this.menus.readMenus(await this.getWindow(publicId));
   }
 
-  async runMenuItem(windowId: number, reference: MenuItemReference): Promise<void> {
-    await this.getWindow(windowId);
+  async runMenuItem(publicId: number, reference: MenuItemReference): Promise<void> {
+    const { windowId } = await this.getWindow(publicId);
     await this.menus.runMenuItem(windowId, reference);
   }
 
@@ -231,9 +234,9 @@ export class X11Desktop implements Desktop {
     return this.clipboardOwner.writeText(text);
   }
 
-  async sendSimulatorCommand(windowId: number, command: SimulatorCommand): Promise<void> {
-    const shortcut = getEmulatorShortcut(await this.getWindow(windowId), command);
-    if (shortcut) await this.pressKey(windowId, shortcut.key, shortcut.modifiers);
+  async sendSimulatorCommand(publicId: number, command: SimulatorCommand): Promise<void> {
+    const shortcut = getEmulatorShortcut(await this.getWindow(publicId), command);
+    if (shortcut) await this.pressKey(publicId, shortcut.key, shortcut.modifiers);
   }
 
   async close(): Promise<void> {
@@ -247,11 +250,10 @@ export class X11Desktop implements Desktop {
     }
   }
 
-  private async getWindow(windowId: number): Promise<ManagedWindow> {
-    const window = getManagedWindow(await this.tracker.getSnapshot(), windowId);
-    if (this.showsCompanion(window)) {
-      throw new DesktopError('WINDOW_NOT_FOUND', `Window ${windowId} shows the companion`);
-    }
+  private async getWindow(publicId: number): Promise<ManagedWindow> {
+    const { managedWindows } = await this.tracker.getSnapshot();
+    const window = managedWindows.find((candidate) => getPublicWindowId(candidate) === publicId);
+    if (!window) throw new DesktopError('WINDOW_NOT_FOUND', `No window has id ${publicId}`);
     return window;
   }
 
@@ -268,7 +270,7 @@ export class X11Desktop implements Desktop {
     return { x: Math.floor(x * this.pixelsPerPoint), y: Math.floor(y * this.pixelsPerPoint) };
   }
 
-  private async getRootPosition(windowId: number, point: Point): Promise<Point> {
-    return getRootPosition(await this.tracker.getSnapshot(), windowId, this.getPixelOffset(point));
+  private async getRootPosition(publicId: number, point: Point): Promise<Point> {
+    return getRootPosition(await this.getWindow(publicId), this.getPixelOffset(point));
   }
 }

@@ -24,7 +24,7 @@ export class SharedImage {
   readonly pixels: Uint8Array;
   readonly stride: number;
   private readonly address: unknown;
-  private readonly segment: number;
+  readonly segment: number;
 
   constructor(
     private readonly connection: XConnection,

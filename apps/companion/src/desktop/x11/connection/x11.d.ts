@@ -18,6 +18,8 @@ declare module 'x11' {
     | { name: 'ConfigureNotify'; wid1: number; width: number; height: number; borderWidth: number }
     | { name: 'PropertyNotify'; wid: number; atom: number; state: number; time: number }
     | { name: 'ClientMessage'; message_type: number; data: number[] }
+    | { name: 'ButtonPress' | 'ButtonRelease' | 'MotionNotify'; x: number; y: number }
+    | { name: 'Expose' }
     | { name: 'DamageNotify'; damage: number; area: { y: number; h: number } }
     | (Omit<SelectionRequestEvent, 'name'> & { name: 'SelectionNotify' })
     | SelectionRequestEvent;
@@ -85,6 +87,11 @@ declare module 'x11' {
       Attach(segment: number, shmid: number, isReadOnly: boolean): void;
       Detach(segment: number): void;
       // prettier-ignore
+      PutImage(drawable: number, graphicsContext: number, image: {
+        totalWidth: number; totalHeight: number; srcX: number; srcY: number; srcWidth: number; srcHeight: number;
+        dstX: number; dstY: number; depth: number; format: number; shmseg: number; offset: number;
+      }): void;
+      // prettier-ignore
       GetImage(
         drawable: number, x: number, y: number, width: number, height: number,
         planeMask: number, format: number, segment: number, offset: number,
@@ -142,6 +149,8 @@ declare module 'x11' {
     ChangeWindowAttributes(window: number, values: { eventMask: number }): void;
     ClearArea(window: number, x: number, y: number, width: number, height: number, exposures: 0 | 1): void;
     ConvertSelection(requestor: number, selection: number, target: number, property: number, time: number): void;
+    CopyArea(source: number, destination: number, graphicsContext: number, sourceX: number, sourceY: number, x: number, y: number, width: number, height: number): void;
+    CreateGC(graphicsContext: number, drawable: number, values: { graphicsExposures: 0 | 1 }): void;
     CreatePixmap(pixmap: number, drawable: number, depth: number, width: number, height: number): void;
     CreateWindow(
       window: number, parent: number, x: number, y: number, width: number, height: number,
@@ -160,6 +169,7 @@ declare module 'x11' {
     GrabKeyboard(window: number, ownerEvents: 0 | 1, time: number, pointerMode: number, keyboardMode: number, callback: Callback<number>): void;
     GrabServer(): void;
     InternAtom(onlyIfExists: boolean, name: string, callback: Callback<number>): void;
+    MapWindow(window: number): void;
     QueryTree(window: number, callback: Callback<{ parent: number; children: number[] }>): void;
     ResizeWindow(window: number, width: number, height: number): void;
     SendClientMessage(destination: number, window: number, type: number, format: 32, data: number[], eventMask?: number): void;
@@ -182,8 +192,17 @@ declare module 'x11' {
       options: { display: string; bufferRequests: boolean; shm: false },
       callback: (error: Error | undefined, display: Display) => void,
     ): Client;
-    eventMask: Record<'PropertyChange' | 'SubstructureNotify', number>;
+    eventMask: Record<
+      | 'PropertyChange'
+      | 'SubstructureNotify'
+      | 'ButtonPress'
+      | 'ButtonRelease'
+      | 'PointerMotion'
+      | 'Exposure',
+      number
+    >;
     InputOnly: number;
+    InputOutput: number;
   };
   export default x11;
 }

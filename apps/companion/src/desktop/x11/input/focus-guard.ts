@@ -9,7 +9,11 @@ import { pollUntil } from '../../poll-until';
 import { clampNumber, containsPoint } from '../../rects';
 import { getStreamedRect } from '../windows/android-emulator';
 import { findTopLevelId } from '../windows/read-screen-snapshot';
-import { getManagedWindow, type ScreenSnapshot } from '../windows/screen-snapshot';
+import {
+  getManagedWindow,
+  type ManagedWindow,
+  type ScreenSnapshot,
+} from '../windows/screen-snapshot';
 import type { ScreenTracker } from '../windows/screen-tracker';
 import { selectWindowGroup } from '../windows/window-group';
 import { getUsableArea, type WindowManager } from '../windows/window-manager';
@@ -47,7 +51,7 @@ export class FocusGuard {
   private async receivesPress(windowId: number, offset: Point): Promise<boolean> {
     const { client, root } = this.connection;
     const snapshot = await this.tracker.getSnapshot();
-    const position = getRootPosition(snapshot, windowId, offset);
+    const position = getRootPosition(getManagedWindow(snapshot, windowId), offset);
     if (!snapshot.monitors.some((monitor) => containsPoint(monitor, position))) return false;
     const { child } = await this.connection.sendRequest<{ child: number }>((done) =>
       client.TranslateCoordinates(root, root, position.x, position.y, done),
@@ -55,7 +59,10 @@ export class FocusGuard {
     // The window may have moved while the request was under way.
     const currentSnapshot = await this.tracker.getSnapshot();
     return (
-      isDeepStrictEqual(position, getRootPosition(currentSnapshot, windowId, offset)) &&
+      isDeepStrictEqual(
+        position,
+        getRootPosition(getManagedWindow(currentSnapshot, windowId), offset),
+      ) &&
       selectWindowGroup(currentSnapshot, windowId).some(({ topLevelId }) => topLevelId === child)
     );
   }
@@ -102,15 +109,15 @@ export class FocusGuard {
   private async moveOntoScreen(windowId: number, offset: Point): Promise<void> {
     const snapshot = await this.tracker.getSnapshot();
     const { frame } = getManagedWindow(snapshot, windowId);
-    const position = getRootPosition(snapshot, windowId, offset);
+    const position = getRootPosition(getManagedWindow(snapshot, windowId), offset);
     const area = getUsableArea(snapshot, frame);
     if (!containsPoint(frame, position) || containsPoint(area, position)) return;
     await this.windowManager.moveAndResize(windowId, moveTowardArea(frame, area, position));
   }
 }
 
-export function getRootPosition(snapshot: ScreenSnapshot, windowId: number, offset: Point): Point {
-  const origin = getStreamedRect(getManagedWindow(snapshot, windowId));
+export function getRootPosition(window: ManagedWindow, offset: Point): Point {
+  const origin = getStreamedRect(window);
   return { x: origin.x + offset.x, y: origin.y + offset.y };
 }
 

@@ -4,9 +4,14 @@ import { DesktopError } from '../../desktop-error';
 import type { XConnection } from '../connection/x-connection';
 import { BorrowedKeycodes } from './borrowed-keycodes';
 import { sendKeyEvent } from './fake-input';
-import { findKeyStroke, getModifierKeycodes, type Keymap, readKeymap } from './keymap';
+import {
+  findKeyStroke,
+  getModifierKeycodes,
+  type Keymap,
+  type KeyStroke,
+  readKeymap,
+} from './keymap';
 import { getCharacterKeysym, getKeysym } from './keysyms';
-import { planTypingBatch } from './plan-typing';
 import { waitForApp } from './wait-for-app';
 
 /** Types keysyms on any layout. No key stays down between two calls. */
@@ -33,44 +38,37 @@ export class Keyboard {
     let remainingKeysyms = keysyms;
     while (remainingKeysyms.length > 0) {
       const keymap = await readKeymap(this.connection);
-      const availableKeycodes = this.borrowedKeycodes.listAvailable(keymap);
-      const batch = planTypingBatch(keymap, availableKeycodes, remainingKeysyms);
-      if (batch.keysymCount === 0) {
+      const slots = this.borrowedKeycodes.copySlots(keymap);
+      const batch = slots.planBatch(remainingKeysyms, (keysym) => findKeyStroke(keymap, keysym));
+      if (batch.strokes.length === 0) {
         throw new DesktopError('UNSUPPORTED', 'The keymap has no unused keycode for a character');
       }
-      if (batch.assignments.some(({ keycode }) => this.borrowedKeycodes.isAssigned(keycode))) {
+      if (batch.hasEviction) {
         // An app looks a key up when it handles the event, in the keymap of that moment.
         await waitForApp(this.connection, windowId);
         await this.verifyFocus(windowId);
       }
-      for (const { keycode, unshifted, shifted } of batch.assignments) {
-        this.borrowedKeycodes.assignKeysyms(keymap, keycode, unshifted, shifted);
-      }
-      this.sendKeysyms(keymap, remainingKeysyms.slice(0, batch.keysymCount), modifiers);
-      remainingKeysyms = remainingKeysyms.slice(batch.keysymCount);
+      this.borrowedKeycodes.commitSlots(keymap, slots, [...batch.changedKeycodes]);
+      this.sendStrokes(keymap, batch.strokes, modifiers);
+      remainingKeysyms = remainingKeysyms.slice(batch.strokes.length);
     }
     await this.connection.synchronize();
   }
 
-  private sendKeysyms(keymap: Keymap, keysyms: number[], modifiers: readonly Modifier[]): void {
-    const chords = keysyms.flatMap((keysym) => {
-      const stroke = findKeyStroke(keymap, keysym);
-      if (!stroke) return [];
-      const allModifiers: readonly Modifier[] = stroke.isShifted
-        ? [...modifiers, 'shift']
-        : modifiers;
-      return [[...getModifierKeycodes(keymap, allModifiers), stroke.keycode]];
-    });
-
-    // The strokes assume the first layout, with Caps Lock off.
+  /** Selects each stroke's group, with Caps Lock off, and then restores both. */
+  private sendStrokes(keymap: Keymap, strokes: KeyStroke[], modifiers: readonly Modifier[]): void {
+    const heldKeycodes = getModifierKeycodes(keymap, modifiers);
+    const shiftedKeycodes = getModifierKeycodes(keymap, [...modifiers, 'shift']);
     const capsLock = keymap.lockedModifiers & this.connection.extensions.xkb.ModMask.Lock;
-    const hasLocks = capsLock !== 0 || keymap.lockedGroup !== 0;
-    if (hasLocks) this.setLocks(0, 0);
-    for (const chord of chords) {
-      for (const keycode of chord) sendKeyEvent(this.connection, keycode, 'down');
-      for (const keycode of chord.toReversed()) sendKeyEvent(this.connection, keycode, 'up');
+    let lockedGroup: number | null = null;
+    for (const { keycode, isShifted, group } of strokes) {
+      if (group !== lockedGroup) this.setLocks(0, group);
+      lockedGroup = group;
+      const chord = [...(isShifted ? shiftedKeycodes : heldKeycodes), keycode];
+      for (const code of chord) sendKeyEvent(this.connection, code, 'down');
+      for (const code of chord.toReversed()) sendKeyEvent(this.connection, code, 'up');
     }
-    if (hasLocks) this.setLocks(capsLock, keymap.lockedGroup);
+    this.setLocks(capsLock, keymap.lockedGroup);
   }
 
   private setLocks(capsLock: number, group: number): void {

@@ -8,6 +8,8 @@ import { MODIFIER_KEYSYMS, NO_SYMBOL } from './keysyms';
 export interface KeyStroke {
   keycode: number;
   isShifted: boolean;
+  /** The index of the layout that must be active. */
+  group: number;
 }
 
 export interface Keymap {
@@ -45,7 +47,7 @@ export async function readKeymap(connection: XConnection): Promise<Keymap> {
 export function findKeyStroke({ keysymRows }: Keymap, keysym: number): KeyStroke | null {
   for (const level of [0, 1]) {
     for (const [keycode, row] of keysymRows) {
-      if (row[level] === keysym) return { keycode, isShifted: level === 1 };
+      if (row[level] === keysym) return { keycode, isShifted: level === 1, group: 0 };
     }
   }
   return null;

@@ -25,10 +25,6 @@ const STATE_MASK = { checked: 1 << 4, sensitive: 1 << 24, visible: 1 << 30 };
 const referencesSchema = z.array(z.tuple([z.string(), z.string()]));
 const statesSchema = z.array(z.number());
 const extentsSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
-const summarySchema = z.object({
-  Name: z.object({ value: z.string() }),
-  ChildCount: z.object({ value: z.number() }),
-});
 const numberSchema = z.number();
 const stringSchema = z.string();
 
@@ -73,15 +69,15 @@ export class AccessibilityBus {
     return references.map(([destination, path]) => ({ destination, path }));
   }
 
-  async readSummary(accessible: DbusObject): Promise<{ name: string; childCount: number }> {
-    const method = {
-      interface: PROPERTIES_INTERFACE,
-      member: 'GetAll',
-      signature: 's',
-      body: [ACCESSIBLE_INTERFACE],
-    };
-    const { Name, ChildCount } = await this.client.callMethod(accessible, method, summarySchema);
-    return { name: Name.value.trim(), childCount: ChildCount.value };
+  // Properties are read one at a time, because GetAll crashes Qt 5 apps.
+  async readName(accessible: DbusObject): Promise<string> {
+    return (
+      await this.client.readProperty(accessible, ACCESSIBLE_INTERFACE, 'Name', stringSchema)
+    ).trim();
+  }
+
+  readChildCount(accessible: DbusObject): Promise<number> {
+    return this.client.readProperty(accessible, ACCESSIBLE_INTERFACE, 'ChildCount', numberSchema);
   }
 
   readRole(accessible: DbusObject): Promise<number> {

@@ -17,7 +17,13 @@ export class AppMenus {
 
   constructor(private readonly sessionBusAddress: string | undefined) {}
 
-  async readMenus(window: ManagedWindow, processId: number | null): Promise<MenuTree> {
+  /** A Qt app checks only at its start whether to publish menus. `readMenus` reports a failure. */
+  async enableAccessibility(): Promise<void> {
+    await Promise.allSettled([this.getBus()]);
+  }
+
+  async readMenus(window: ManagedWindow): Promise<MenuTree> {
+    const { processId } = window;
     const generation = ++this.generation;
     const bus = await this.getBus();
     const reader = new MenuReader(bus);
@@ -43,10 +49,8 @@ export class AppMenus {
     if (!item) throw staleError;
 
     const bus = await this.getBus();
-    const current = await catchPeerError(
-      Promise.all([bus.readSummary(item), bus.readStates(item)]),
-    );
-    if (current?.[0].name !== title) throw staleError;
+    const current = await catchPeerError(Promise.all([bus.readName(item), bus.readStates(item)]));
+    if (current?.[0] !== title) throw staleError;
     // DoAction reports success for a disabled item.
     if (!current[1].isEnabled)
       throw new DesktopError('MENU_ITEM_DISABLED', `Menu item ${index} is disabled`);
@@ -58,7 +62,7 @@ export class AppMenus {
     bus?.close();
   }
 
-  private getBus(): Promise<AccessibilityBus> {
+  private async getBus(): Promise<AccessibilityBus> {
     if (this.sessionBusAddress === undefined) {
       throw new DesktopError('UNSUPPORTED', 'Menus need a D-Bus session bus');
     }

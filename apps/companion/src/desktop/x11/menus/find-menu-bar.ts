@@ -31,7 +31,7 @@ export async function findMenuBar(
 
 /** Asking a table or a document for its children makes the app create every one of them. */
 async function listFewChildren(bus: AccessibilityBus, node: DbusObject): Promise<DbusObject[]> {
-  const { childCount } = await bus.readSummary(node);
+  const childCount = await bus.readChildCount(node);
   return childCount > 0 && childCount <= MAX_LEVEL_SIZE ? bus.listChildren(node) : [];
 }
 
@@ -41,13 +41,13 @@ async function findFrame(bus: AccessibilityBus, processId: number, window: Manag
   const frames = (await Promise.all(applications.map((app) => bus.listChildren(app)))).flat();
   const candidates = await Promise.all(
     frames.map(async (frame) => {
-      const [summary, extents] = await Promise.all([
-        catchPeerError(bus.readSummary(frame)),
+      const [name, extents] = await Promise.all([
+        catchPeerError(bus.readName(frame)),
         catchPeerError(bus.readExtents(frame)),
       ]);
       return {
         frame,
-        hasTitle: summary?.name === window.title.trim(),
+        hasTitle: name === window.title.trim(),
         distance: extents ? measureDistance(extents, window.clientRect) : Number.MAX_VALUE,
       };
     }),

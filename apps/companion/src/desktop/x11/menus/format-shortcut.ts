@@ -27,7 +27,8 @@ const KEY_LABELS = new Map([
  */
 export function formatShortcut(keyBinding: string): string | null {
   const fields = keyBinding.split(';');
-  if (fields.length < 3) return keyBinding || null;
+  // Qt reports a mnemonic, which works only in the open menu, in the same form as a shortcut.
+  if (fields.length < 3) return /^(Alt\+.)?$/.test(keyBinding) ? null : keyBinding;
   const accelerator = fields.slice(2).join(';');
   const key = accelerator.replace(/<\w+>/g, '');
   if (key === '') return null;

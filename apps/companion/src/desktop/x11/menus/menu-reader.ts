@@ -29,30 +29,35 @@ export class MenuReader {
         return catchPeerError(this.readItem(item, index, depth));
       }),
     );
-    return nodes.filter((node) => node !== null);
+    const entries = nodes.filter((entry) => entry !== null);
+    // Qt reports every item of a closed menu as invisible.
+    const isVisibilityKnown = entries.some(({ isVisible }) => isVisible);
+    return entries
+      .filter(({ isVisible }) => isVisible || !isVisibilityKnown)
+      .map(({ node }) => node);
   }
 
-  /** Null for a separator or a hidden item. */
-  private async readItem(item: DbusObject, index: number, depth: number): Promise<MenuNode | null> {
-    const [{ name, childCount }, { isEnabled, isChecked, isVisible }] = await Promise.all([
-      this.bus.readSummary(item),
+  /** Null for a separator. */
+  private async readItem(item: DbusObject, index: number, depth: number) {
+    const title = await this.bus.readName(item);
+    if (title === '') return null;
+    const [{ isEnabled, isChecked, isVisible }, submenuItems] = await Promise.all([
       this.bus.readStates(item),
+      this.listSubmenuItems(item),
     ]);
-    if (name === '' || !isVisible) return null;
-    const node = { index, title: name, isEnabled, isChecked };
-    if (childCount > 0) {
-      const children = await this.readItems(await this.listSubmenuItems(item), depth + 1);
-      return { ...node, shortcut: null, children };
-    }
-    const keyBinding = await catchPeerError(this.bus.readKeyBinding(item));
-    return { ...node, shortcut: formatShortcut(keyBinding ?? ''), children: null };
+    const children = submenuItems && (await this.readItems(submenuItems, depth + 1));
+    const keyBinding = children ? null : await catchPeerError(this.bus.readKeyBinding(item));
+    const shortcut = formatShortcut(keyBinding ?? '');
+    const node: MenuNode = { index, title, shortcut, isEnabled, isChecked, children };
+    return { node, isVisible };
   }
 
-  /** GTK lists a submenu's items directly. Qt puts a popup menu in between. */
-  private async listSubmenuItems(item: DbusObject): Promise<DbusObject[]> {
+  /** Null for a command. GTK lists a submenu's items directly. Qt puts a popup menu in between. */
+  private async listSubmenuItems(item: DbusObject): Promise<DbusObject[] | null> {
     const children = await this.bus.listChildren(item);
     const [onlyChild] = children;
-    if (!onlyChild || children.length > 1) return children;
+    if (!onlyChild) return null;
+    if (children.length > 1) return children;
     const isPopupMenu = (await this.bus.readRole(onlyChild)) === ROLE_POPUP_MENU;
     return isPopupMenu ? this.bus.listChildren(onlyChild) : children;
   }

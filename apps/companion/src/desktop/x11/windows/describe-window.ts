@@ -3,7 +3,8 @@ import { readText } from '../connection/properties';
 import type { XConnection } from '../connection/x-connection';
 import { convertToPoints } from '../../rects';
 import { isAndroidEmulator } from './android-emulator';
-import { readExecutablePath, readLaunchEpochMs, readProcessId } from './process-info';
+import { readExecutablePath, readLaunchEpochMs } from './process-info';
+import { getPublicWindowId } from './public-window-id';
 import type { ManagedWindow } from './screen-snapshot';
 
 const UNKNOWN_APP_NAME = 'Application';
@@ -13,15 +14,13 @@ export async function describeWindow(
   window: ManagedWindow,
   pixelsPerPoint: number,
 ): Promise<DesktopWindow> {
-  const [processId, classProperty] = await Promise.all([
-    readProcessId(connection, window.windowId),
-    readText(connection, window.windowId, 'WM_CLASS'),
-  ]);
+  const { processId } = window;
+  const classProperty = await readText(connection, window.windowId, 'WM_CLASS');
   const executablePath = processId === null ? null : await readExecutablePath(processId);
   const [, className] = classProperty.split('\0');
   const appName = formatAppName(className || executablePath?.split('/').at(-1) || UNKNOWN_APP_NAME);
   return {
-    windowId: window.windowId,
+    windowId: getPublicWindowId(window),
     appName,
     bundleId: executablePath ?? appName,
     launchedAtEpochMs: processId === null ? null : await readLaunchEpochMs(processId),

@@ -4,6 +4,7 @@ import x11, { type Geometry, type WindowAttributes } from 'x11';
 import { readNumbers, readText } from '../connection/properties';
 import { catchRequestError } from '../connection/request-tracker';
 import { NONE, type XConnection } from '../connection/x-connection';
+import { readProcessId } from './process-info';
 import type { ManagedWindow, ScreenSnapshot, TopLevelWindow } from './screen-snapshot';
 
 const MAP_STATE_VIEWABLE = 2;
@@ -87,20 +88,31 @@ async function readManagedWindow(
   const { client, getAtom } = connection;
   // Selected before the properties are read, so that no change is missed.
   client.ChangeWindowAttributes(windowId, { eventMask: x11.eventMask.PropertyChange });
-  const [topLevelId, rects, attributes, title, legacyTitle, [transientFor = NONE], [type], states] =
-    await Promise.all([
-      findTopLevelId(connection, windowId),
-      readWindowRects(connection, windowId),
-      readAttributes(connection, windowId),
-      readText(connection, windowId, '_NET_WM_NAME'),
-      readText(connection, windowId, 'WM_NAME'),
-      readNumbers(connection, windowId, 'WM_TRANSIENT_FOR'),
-      readNumbers(connection, windowId, '_NET_WM_WINDOW_TYPE'),
-      readNumbers(connection, windowId, '_NET_WM_STATE'),
-    ]);
+  const [
+    topLevelId,
+    processId,
+    rects,
+    attributes,
+    title,
+    legacyTitle,
+    [transientFor = NONE],
+    [type],
+    states,
+  ] = await Promise.all([
+    findTopLevelId(connection, windowId),
+    readProcessId(connection, windowId),
+    readWindowRects(connection, windowId),
+    readAttributes(connection, windowId),
+    readText(connection, windowId, '_NET_WM_NAME'),
+    readText(connection, windowId, 'WM_NAME'),
+    readNumbers(connection, windowId, 'WM_TRANSIENT_FOR'),
+    readNumbers(connection, windowId, '_NET_WM_WINDOW_TYPE'),
+    readNumbers(connection, windowId, '_NET_WM_STATE'),
+  ]);
   return {
     windowId,
     topLevelId,
+    processId,
     ...rects,
     title: title || legacyTitle,
     transientFor,

@@ -9,6 +9,8 @@ export interface ManagedWindow {
   windowId: number;
   /** The child of the root window that contains it: usually the window manager's frame. */
   topLevelId: number;
+  /** Null for a client on another machine. */
+  processId: number | null;
   clientRect: Rect;
   /** What the user sees as the window: with the title bar, without a drop shadow. */
   frame: Rect;

@@ -45,8 +45,8 @@ export async function watchWindowList(
 
 function getSignature({ managedWindows }: ScreenSnapshot): string {
   return managedWindows
-    .map(({ windowId, title, frame }) =>
-      JSON.stringify([windowId, title, frame.width, frame.height]),
+    .map(({ windowId, processId, title, frame }) =>
+      JSON.stringify([windowId, processId, title, frame.width, frame.height]),
     )
     .sort()
     .join();

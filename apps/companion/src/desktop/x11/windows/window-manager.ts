@@ -14,9 +14,9 @@ const WINDOW_MANAGER_TIMEOUT_MS = 10_000;
 const SOURCE_PAGER = 2;
 const STATE_REMOVE = 0;
 const STATE_ADD = 1;
-/** The position is that of the client window, not of its frame. */
-const STATIC_GRAVITY = 10;
-const MOVE_RESIZE_FLAGS = STATIC_GRAVITY | (0b1111 << 8) | (SOURCE_PAGER << 12);
+/** The position is that of the title bar's corner, or of the shadow's if the app draws one. */
+const NORTH_WEST_GRAVITY = 1;
+const MOVE_RESIZE_FLAGS = NORTH_WEST_GRAVITY | (0b1111 << 8) | (SOURCE_PAGER << 12);
 
 /** Asks the window manager to change windows, by the EWMH protocol. Rectangles are in pixels. */
 export class WindowManager {
@@ -51,7 +51,10 @@ export class WindowManager {
         this.maximizedFrames.set(windowId, window.frame);
         await this.setMaximized(windowId, STATE_REMOVE);
       }
-      await this.moveAndResize(windowId, fitRect(frame, getUsableArea(snapshot, frame)));
+      const area = getUsableArea(snapshot, frame);
+      await this.moveAndResize(windowId, fitRect(frame, area));
+      // The app's minimum size may have pushed the window over the edge again.
+      await this.moveAndResize(windowId, fitRect((await this.getWindow(windowId)).frame, area));
     }
     return (await this.getWindow(windowId)).frame;
   }
@@ -60,8 +63,8 @@ export class WindowManager {
     const { clientRect, frame } = await this.getWindow(windowId);
     this.sendMessage(windowId, '_NET_MOVERESIZE_WINDOW', [
       MOVE_RESIZE_FLAGS,
-      target.x + clientRect.x - frame.x,
-      target.y + clientRect.y - frame.y,
+      target.x + Math.min(0, clientRect.x - frame.x),
+      target.y + Math.min(0, clientRect.y - frame.y),
       Math.max(1, target.width + clientRect.width - frame.width),
       Math.max(1, target.height + clientRect.height - frame.height),
     ]);
