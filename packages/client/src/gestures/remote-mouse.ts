@@ -1,6 +1,7 @@
 import type { Clock, Point } from '@remote-mac/protocol';
 
 import { clampToRect, containsPoint, mapToViewport, measureDistance } from '../layout';
+import type { Gesture } from './gesture-recognizer';
 import { Scroller } from './scroller';
 import {
   createPointerMessage,
@@ -90,25 +91,28 @@ export class RemoteMouse {
     this.scroller = new Scroller(this.clock, this.output, point, scale, fingerPosition);
   }
 
-  continueScroll(fingerPosition: Point): void {
-    this.scroller?.moveFingers(fingerPosition);
-  }
-
-  releaseScroll(): void {
-    this.scroller?.releaseFingers();
-  }
-
-  stopScroll(): void {
-    this.scroller?.stopMomentum();
-    this.scroller = null;
-  }
-
-  releaseAll(): void {
-    this.releaseButton();
-    this.stopScroll();
+  /** Handles the gestures whose effect does not depend on where the mouse is. */
+  continueGesture(gesture: Gesture): void {
+    switch (gesture.type) {
+      case 'dragEnd':
+        return this.releaseButton();
+      case 'panMove':
+        return this.scroller?.moveFingers(gesture.position);
+      case 'panEnd':
+        return this.scroller?.releaseFingers();
+      case 'touchStart':
+      case 'cancel':
+        this.releaseButton();
+        return this.stopScroll();
+    }
   }
 
   showFeedback(kind: GestureFeedback['kind'], point: Point, { transform }: TouchSample): void {
     this.output.showFeedback({ kind, position: mapToViewport(point, transform) });
+  }
+
+  private stopScroll(): void {
+    this.scroller?.stopMomentum();
+    this.scroller = null;
   }
 }

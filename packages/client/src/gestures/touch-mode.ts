@@ -21,21 +21,14 @@ export class TouchMode implements GestureHandler {
         return mouse.pressButton(mapToWindow(gesture.position, transform), sample);
       case 'dragMove':
         return mouse.dragTo(mapToWindow(gesture.position, transform), sample);
-      case 'dragEnd':
-        return mouse.releaseButton();
       case 'panStart':
         return mouse.startScroll(
           mapToWindow(gesture.position, transform),
           gesture.position,
           sample,
         );
-      case 'panMove':
-        return mouse.continueScroll(gesture.position);
-      case 'panEnd':
-        return mouse.releaseScroll();
-      case 'touchStart':
-      case 'cancel':
-        return mouse.releaseAll();
+      default:
+        return mouse.continueGesture(gesture);
     }
   }
 }

@@ -35,17 +35,10 @@ export class TrackpadMode implements GestureHandler {
         return;
       case 'dragMove':
         return this.followFinger(gesture.position, sample);
-      case 'dragEnd':
-        return mouse.releaseButton();
       case 'panStart':
         return mouse.startScroll(pointer, gesture.position, sample);
-      case 'panMove':
-        return mouse.continueScroll(gesture.position);
-      case 'panEnd':
-        return mouse.releaseScroll();
-      case 'touchStart':
-      case 'cancel':
-        return mouse.releaseAll();
+      default:
+        return mouse.continueGesture(gesture);
     }
   }
 
