@@ -14,12 +14,12 @@ interface LinkProxyOptions {
   targetPort: number;
   conditions?: LinkConditions;
   clock?: Clock;
+  /** Called as bytes from the target reach a client. */
+  onDownstreamBytes?: (byteCount: number) => void;
 }
 
 export interface LinkProxy {
   port: number;
-  /** From the target to its clients. */
-  readonly downstreamByteCount: number;
   setConditions(conditions: LinkConditions): void;
   /** While true, connections stay open and nothing is read from them, as when Wi-Fi goes away. */
   setStalled(isStalled: boolean): void;
@@ -33,7 +33,6 @@ export async function startLinkProxy(options: LinkProxyOptions): Promise<LinkPro
   const { targetPort, clock = systemClock } = options;
   let conditions = options.conditions ?? UNLIMITED_LINK;
   let isStalled = false;
-  let downstreamByteCount = 0;
   const lineBySource = new Map<Socket, DelayLine>();
 
   function updateFlowControl(): void {
@@ -43,7 +42,11 @@ export async function startLinkProxy(options: LinkProxyOptions): Promise<LinkPro
     }
   }
 
-  function forwardSocket(source: Socket, destination: Socket): void {
+  function forwardSocket(
+    source: Socket,
+    destination: Socket,
+    onBytes?: (byteCount: number) => void,
+  ): void {
     const line = new DelayLine({ clock, getConditions: () => conditions, getRandom: Math.random });
     lineBySource.set(source, line);
     source.on('data', (chunk) => {
@@ -53,6 +56,7 @@ export async function startLinkProxy(options: LinkProxyOptions): Promise<LinkPro
         const packet = chunk.subarray(offset, offset + packetBytes);
         line.sendPacket(packet.length, () => {
           destination.write(packet);
+          onBytes?.(packet.length);
           updateFlowControl();
         });
       }
@@ -78,8 +82,7 @@ export async function startLinkProxy(options: LinkProxyOptions): Promise<LinkPro
   const server = createServer({ noDelay: true }, (client) => {
     const target = connect({ host: LOOPBACK_ADDRESS, port: targetPort, noDelay: true });
     forwardSocket(client, target);
-    forwardSocket(target, client);
-    target.on('data', (chunk) => (downstreamByteCount += chunk.length));
+    forwardSocket(target, client, options.onDownstreamBytes);
     updateFlowControl();
   });
   await once(server.listen(0, LOOPBACK_ADDRESS), 'listening');
@@ -88,9 +91,6 @@ export async function startLinkProxy(options: LinkProxyOptions): Promise<LinkPro
 
   return {
     port: address.port,
-    get downstreamByteCount() {
-      return downstreamByteCount;
-    },
     setConditions(nextConditions) {
       conditions = nextConditions;
     },

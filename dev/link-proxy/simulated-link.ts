@@ -1,6 +1,7 @@
 import { SecureLink, type Channel, type Clock, type LinkFailure } from '@remote-mac/protocol';
 
 import { createLinkCiphers } from '../fakes/link-ciphers';
+import { createRandom } from '../fakes/seeded-random';
 import { DelayLine, type LinkConditions } from './delay-line';
 
 type End = 'host' | 'phone';
@@ -15,7 +16,7 @@ export class SimulatedLink {
   readonly downstream: DelayLine;
   onHostMessage: MessageHandler | null = null;
   onPhoneMessage: MessageHandler | null = null;
-  private randomState = 1;
+  private readonly getRandom = createRandom();
 
   constructor(
     private readonly clock: Clock,
@@ -30,7 +31,7 @@ export class SimulatedLink {
     return new DelayLine({
       clock: this.clock,
       getConditions: () => this.conditions,
-      getRandom: () => this.getRandom(),
+      getRandom: this.getRandom,
     });
   }
 
@@ -49,12 +50,5 @@ export class SimulatedLink {
         onFailure: (failure) => this.failures.push(failure),
       },
     });
-  }
-
-  /** The Park-Miller generator. */
-  private getRandom(): number {
-    const modulus = 2 ** 31 - 1;
-    this.randomState = (this.randomState * 48_271) % modulus;
-    return this.randomState / modulus;
   }
 }

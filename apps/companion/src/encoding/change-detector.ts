@@ -1,42 +1,86 @@
-import type { Size } from '@remote-mac/protocol';
+import type { Rect, Size } from '@remote-mac/protocol';
 
-import { getBandRows, getPlaneRows, PLANE_NAMES, type Plane, type YuvPlanes } from './video-frames';
+import type { RowRange } from './picture-source';
+import {
+  getBandRows,
+  getPlaneRows,
+  getPlaneWords,
+  MACROBLOCK_SIDE,
+  PLANE_NAMES,
+  SAMPLES_PER_WORD,
+  type Plane,
+  type YuvPlanes,
+} from './video-frames';
 
-/** Finds the bands whose pixels differ, since apps report larger areas than they change. */
+/** Macroblock columns from `left` up to, but not including, `right`. */
+interface ColumnRange {
+  left: number;
+  right: number;
+}
+
+/** Finds the macroblocks whose pixels differ, since apps report larger areas than they change. */
 export class ChangeDetector {
-  private readonly previousPlanes: YuvPlanes;
+  private readonly planes: { current: Plane; previous: Plane }[];
 
   /** `planes` is the picture that the caller updates in place. */
   constructor(
-    private readonly planes: YuvPlanes,
+    planes: YuvPlanes,
     private readonly size: Size,
   ) {
-    this.previousPlanes = {
-      luma: allocatePlaneLike(planes.luma),
-      blueChroma: allocatePlaneLike(planes.blueChroma),
-      redChroma: allocatePlaneLike(planes.redChroma),
-    };
+    this.planes = PLANE_NAMES.map((name) => {
+      const current = planes[name];
+      return { current, previous: { ...current, bytes: Buffer.alloc(current.bytes.length) } };
+    });
   }
 
-  /** Returns those of `bands` that changed since they were last passed. */
-  takeChangedBands(bands: readonly number[]): number[] {
-    return bands.filter((bandIndex) => this.updateBand(bandIndex));
+  /** One rectangle for each of `bands` that changed since it was last passed. */
+  takeChangedRegions(bands: readonly number[]): Rect[] {
+    return bands.flatMap(
+      (bandIndex) => this.updateBand(getBandRows(bandIndex, this.size.height)) ?? [],
+    );
   }
 
-  private updateBand(bandIndex: number): boolean {
-    const rows = getBandRows(bandIndex, this.size.height);
-    let hasChanged = false;
-    for (const name of PLANE_NAMES) {
-      const current = getPlaneRows(this.planes[name], rows);
-      const previous = getPlaneRows(this.previousPlanes[name], rows);
-      if (current.equals(previous)) continue;
-      previous.set(current);
-      hasChanged = true;
+  private updateBand(rows: RowRange): Rect | null {
+    const columns = { left: Math.ceil(this.size.width / MACROBLOCK_SIDE), right: 0 };
+    for (const { current, previous } of this.planes) {
+      const currentRows = getPlaneRows(current, rows);
+      const previousRows = getPlaneRows(previous, rows);
+      if (currentRows.equals(previousRows)) continue;
+      this.extendColumns(columns, current, previous, rows);
+      previousRows.set(currentRows);
     }
-    return hasChanged;
+    if (columns.right <= columns.left) return null;
+    const x = columns.left * MACROBLOCK_SIDE;
+    const width = Math.min(columns.right * MACROBLOCK_SIDE, this.size.width) - x;
+    return { x, y: rows.top, width, height: rows.bottom - rows.top };
   }
-}
 
-function allocatePlaneLike(plane: Plane): Plane {
-  return { ...plane, bytes: Buffer.alloc(plane.bytes.length) };
+  /** Compares only the words outside `columns`, and widens it over those that differ. */
+  private extendColumns(
+    columns: ColumnRange,
+    current: Plane,
+    previous: Plane,
+    rows: RowRange,
+  ): void {
+    const { stride, subsampling } = current;
+    const currentWords = getPlaneWords(current);
+    const previousWords = getPlaneWords(previous);
+    const wordsPerColumn = MACROBLOCK_SIDE / subsampling / SAMPLES_PER_WORD;
+    const wordsPerRow = Math.ceil(this.size.width / subsampling / SAMPLES_PER_WORD);
+
+    for (let row = rows.top / subsampling; row < rows.bottom / subsampling; row += 1) {
+      const offset = (row * stride) / SAMPLES_PER_WORD;
+      const leftLimit = Math.min(columns.left * wordsPerColumn, wordsPerRow);
+      let first = 0;
+      while (first < leftLimit && currentWords[offset + first] === previousWords[offset + first])
+        first += 1;
+      if (first < leftLimit) columns.left = Math.floor(first / wordsPerColumn);
+
+      const rightLimit = Math.max(columns.right * wordsPerColumn, first);
+      let last = wordsPerRow - 1;
+      while (last >= rightLimit && currentWords[offset + last] === previousWords[offset + last])
+        last -= 1;
+      if (last >= rightLimit) columns.right = Math.floor(last / wordsPerColumn) + 1;
+    }
+  }
 }

@@ -6,7 +6,7 @@ import type { Picture, RowRange } from './picture-source';
 import {
   allocateFrame,
   allocateYuvFrame,
-  BAND_HEIGHT,
+  MACROBLOCK_SIDE,
   BYTES_PER_PIXEL,
   getBandRows,
   getPlane,
@@ -34,7 +34,7 @@ export class ColorConverter {
     private readonly outputSize: Size,
   ) {
     const isScaled = outputSize.width < pixelSize.width || outputSize.height < pixelSize.height;
-    const bandSize = { width: outputSize.width, height: BAND_HEIGHT };
+    const bandSize = { width: outputSize.width, height: MACROBLOCK_SIDE };
     const inputSize = isScaled ? pixelSize : outputSize;
     this.pictureScaler = new Scaler(format, inputSize, outputSize, THREAD_COUNT);
     this.bandScaler = isScaled ? null : new Scaler(format, bandSize, bandSize, 1);

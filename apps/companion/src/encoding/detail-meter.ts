@@ -1,11 +1,10 @@
-import type { Size } from '@remote-mac/protocol';
+import type { Rect, Size } from '@remote-mac/protocol';
 
-import { getBandRows, type Plane } from './video-frames';
+import { getPlaneWords, SAMPLES_PER_WORD, type Plane } from './video-frames';
 
 /** A segment is 64 pixels of one row: narrow enough to match beside a sidebar that does not scroll. */
 const SEGMENT_WIDTH = 64;
-const PIXELS_PER_WORD = 4;
-const WORDS_PER_SEGMENT = SEGMENT_WIDTH / PIXELS_PER_WORD;
+const WORDS_PER_SEGMENT = SEGMENT_WIDTH / SAMPLES_PER_WORD;
 const ROW_SAMPLING_INTERVAL = 4;
 /** A steeper edge costs few more bits. */
 const MAX_EDGE_CONTRAST = 64;
@@ -27,10 +26,9 @@ export class DetailMeter {
   /** `luma` is the plane that the caller updates in place. */
   constructor(
     private readonly luma: Plane,
-    private readonly size: Size,
+    size: Size,
   ) {
-    const { buffer, byteOffset, length } = luma.bytes;
-    this.words = new Int32Array(buffer, byteOffset, length / PIXELS_PER_WORD);
+    this.words = getPlaneWords(luma);
     this.columnCount = Math.floor(size.width / SEGMENT_WIDTH);
     this.segmentHashes = new Int32Array(this.columnCount * size.height);
     const slotBits = Math.ceil(Math.log2((this.segmentHashes.length + 1) * SLOTS_PER_SEGMENT));
@@ -38,26 +36,23 @@ export class DetailMeter {
     this.slotShift = 32 - slotBits;
   }
 
-  /** All the detail of one band. */
-  measureBand(bandIndex: number): number {
-    const { top, bottom } = getBandRows(bandIndex, this.size.height);
+  measureAllDetail({ x, y, width, height }: Rect): number {
     let detail = 0;
-    for (let row = top; row < bottom; row += ROW_SAMPLING_INTERVAL) {
-      detail += this.measureEdges(row * this.luma.stride, this.size.width);
+    for (let row = y; row < y + height; row += ROW_SAMPLING_INTERVAL) {
+      detail += this.measureEdges(row * this.luma.stride + x, width);
     }
     return detail * ROW_SAMPLING_INTERVAL;
   }
 
-  /** The detail that did not merely scroll. Call it once per picture, with the bands that changed. */
-  measureNewDetail(changedBands: readonly number[]): number {
-    const bandRows = changedBands.map((bandIndex) => getBandRows(bandIndex, this.size.height));
+  /** The detail that did not merely scroll. Call it once per picture, with the regions that changed. */
+  measureNewDetail(changedRegions: readonly Rect[]): number {
     this.previousHashTable.fill(0);
-    for (const { top, bottom } of bandRows) this.indexPreviousRows(top, bottom);
+    for (const { y, height } of changedRegions) this.indexPreviousRows(y, y + height);
 
     let detail = 0;
-    for (const { top, bottom } of bandRows) {
-      for (let row = top; row < bottom; row += 1) this.hashRow(row);
-      for (let row = top; row < bottom; row += ROW_SAMPLING_INTERVAL) {
+    for (const { y, height } of changedRegions) {
+      for (let row = y; row < y + height; row += 1) this.hashRow(row);
+      for (let row = y; row < y + height; row += ROW_SAMPLING_INTERVAL) {
         detail += this.measureNewSegments(row);
       }
     }
@@ -73,7 +68,7 @@ export class DetailMeter {
 
   private hashRow(row: number): void {
     const { words, columnCount } = this;
-    let wordIndex = (row * this.luma.stride) / PIXELS_PER_WORD;
+    let wordIndex = (row * this.luma.stride) / SAMPLES_PER_WORD;
     for (let column = 0; column < columnCount; column += 1) {
       let hash = column;
       for (const end = wordIndex + WORDS_PER_SEGMENT; wordIndex < end; wordIndex += 1) {

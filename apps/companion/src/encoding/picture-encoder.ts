@@ -1,12 +1,16 @@
-import { isSameSize, type Size } from '@remote-mac/protocol';
+import { isSameSize, type Rect, type Size } from '@remote-mac/protocol';
 
+import { uniteRects } from '../desktop/rects';
 import { ChangeDetector } from './change-detector';
 import { ColorConverter } from './color-converter';
 import { DetailMeter } from './detail-meter';
 import type { Picture } from './picture-source';
 import { chooseUpdateQuantizer, predictRefinementBytes, SHARP_QUANTIZER } from './rate-model';
-import { listBands } from './video-frames';
+import { getBandRows, listBands, MACROBLOCK_SIDE } from './video-frames';
 import { X264Encoder } from './x264-encoder';
+
+/** A caret or a typed character: about 1 KB when sharp, and a coarse frame would make it flicker. */
+const MAX_SHARP_UPDATE_PIXELS = 12 * MACROBLOCK_SIDE ** 2;
 
 /** One H.264 sequence: pictures of one size and format, coded coarsely and then refined by band. */
 export class PictureEncoder {
@@ -16,8 +20,8 @@ export class PictureEncoder {
   private readonly changeDetector: ChangeDetector;
   private readonly detailMeter: DetailMeter;
   private readonly encoder: X264Encoder;
-  private readonly allBands: readonly number[];
-  private readonly coarseBands = new Set<number>();
+  /** What is not yet sharp: at most one region per band, by its top row. */
+  private readonly coarseRegions = new Map<number, Rect>();
   private hasPicture = false;
 
   constructor(
@@ -30,11 +34,10 @@ export class PictureEncoder {
     this.changeDetector = new ChangeDetector(this.converter.outputPlanes, outputSize);
     this.detailMeter = new DetailMeter(this.converter.outputPlanes.luma, outputSize);
     this.encoder = new X264Encoder(outputSize);
-    this.allBands = listBands({ top: 0, bottom: outputSize.height });
   }
 
   get isRefinable(): boolean {
-    return this.coarseBands.size > 0;
+    return this.coarseRegions.size > 0;
   }
 
   canEncode(picture: Picture, outputSize: Size): boolean {
@@ -45,40 +48,48 @@ export class PictureEncoder {
     );
   }
 
-  /** Copies `picture` in, and returns the bands that differ from the previous picture. */
-  loadPicture(picture: Picture): number[] {
+  /** Copies `picture` in, and returns the regions that differ from the previous picture. */
+  loadPicture(picture: Picture): Rect[] {
     const { height } = picture.pixelSize;
     const { top, bottom } = this.hasPicture ? picture.changedRows : { top: 0, bottom: height };
     this.hasPicture = true;
     const rows = { top: Math.max(top, 0), bottom: Math.min(bottom, height) };
-    return this.changeDetector.takeChangedBands(this.converter.convertRows(picture, rows));
+    return this.changeDetector.takeChangedRegions(this.converter.convertRows(picture, rows));
   }
 
-  encodeUpdate(changedBands: readonly number[], targetBytes: number): Promise<Uint8Array> {
-    const detail = this.detailMeter.measureNewDetail(changedBands);
-    return this.encodeCoarsely(changedBands, chooseUpdateQuantizer(detail, targetBytes), false);
+  encodeUpdate(changedRegions: readonly Rect[], targetBytes: number): Promise<Uint8Array> {
+    const detail = this.detailMeter.measureNewDetail(changedRegions);
+    const area = changedRegions.reduce((sum, { width, height }) => sum + width * height, 0);
+    if (area <= MAX_SHARP_UPDATE_PIXELS) return this.encodeSharply(changedRegions);
+    return this.encodeCoarsely(
+      fillGaps(changedRegions),
+      chooseUpdateQuantizer(detail, targetBytes),
+      false,
+    );
   }
 
   encodeKeyframe(targetBytes: number): Promise<Uint8Array> {
+    const bounds = { x: 0, y: 0, ...this.outputSize };
+    const regions = splitIntoBands(bounds);
     // Records the picture that the next update is compared with.
-    this.detailMeter.measureNewDetail(this.allBands);
-    const detail = this.allBands.reduce((sum, band) => sum + this.detailMeter.measureBand(band), 0);
-    return this.encodeCoarsely(this.allBands, chooseUpdateQuantizer(detail, targetBytes), true);
+    this.detailMeter.measureNewDetail(regions);
+    const detail = this.detailMeter.measureAllDetail(bounds);
+    return this.encodeCoarsely(regions, chooseUpdateQuantizer(detail, targetBytes), true);
   }
 
-  /** Makes as many coarse bands sharp as `targetBytes` allows, top first, and at least one. */
+  /** Makes as many coarse regions sharp as `targetBytes` allows, and at least one. */
   encodeRefinement(targetBytes: number): Promise<Uint8Array> {
-    const bands: number[] = [];
+    const regions: Rect[] = [];
     let predictedBytes = 0;
-    for (const bandIndex of this.allBands) {
-      if (!this.coarseBands.has(bandIndex)) continue;
-      predictedBytes += predictRefinementBytes(this.detailMeter.measureBand(bandIndex));
-      if (predictedBytes > targetBytes && bands.length > 0) break;
-      bands.push(bandIndex);
-      this.coarseBands.delete(bandIndex);
+    for (const region of [...this.coarseRegions.values()].sort(
+      (first, second) => first.y - second.y,
+    )) {
+      predictedBytes += predictRefinementBytes(this.detailMeter.measureAllDetail(region));
+      if (predictedBytes > targetBytes && regions.length > 0) break;
+      regions.push(region);
+      this.coarseRegions.delete(region.y);
     }
-    const coding = { bands, quantizer: SHARP_QUANTIZER, isKeyframe: false };
-    return this.encoder.encodePicture(this.converter.outputFrame, coding);
+    return this.encodeSharply(regions);
   }
 
   close(): void {
@@ -86,8 +97,37 @@ export class PictureEncoder {
     this.converter.close();
   }
 
-  private encodeCoarsely(bands: readonly number[], quantizer: number, isKeyframe: boolean) {
-    for (const bandIndex of bands) this.coarseBands.add(bandIndex);
-    return this.encoder.encodePicture(this.converter.outputFrame, { bands, quantizer, isKeyframe });
+  private encodeSharply(regions: readonly Rect[]) {
+    const coding = { regions, quantizer: SHARP_QUANTIZER, isKeyframe: false };
+    return this.encoder.encodePicture(this.converter.outputFrame, coding);
   }
+
+  private encodeCoarsely(regions: readonly Rect[], quantizer: number, isKeyframe: boolean) {
+    for (const region of regions) {
+      const previous = this.coarseRegions.get(region.y) ?? region;
+      this.coarseRegions.set(region.y, uniteRects(previous, region));
+    }
+    return this.encoder.encodePicture(this.converter.outputFrame, {
+      regions,
+      quantizer,
+      isKeyframe,
+    });
+  }
+}
+
+/**
+ * Extends regions that fill most rows of their bounding box to all of it. libx264 predicts a motion
+ * vector from the neighboring macroblocks, so each uncoded gap makes it search for a scroll again.
+ */
+function fillGaps(regions: readonly Rect[]): readonly Rect[] {
+  const bands = splitIntoBands(regions.reduce(uniteRects));
+  return 2 * regions.length > bands.length ? bands : regions;
+}
+
+function splitIntoBands(rect: Rect): Rect[] {
+  const rectBottom = rect.y + rect.height;
+  return listBands({ top: rect.y, bottom: rectBottom }).map((bandIndex) => {
+    const { top, bottom } = getBandRows(bandIndex, rectBottom);
+    return { ...rect, y: top, height: bottom - top };
+  });
 }

@@ -1,7 +1,7 @@
 /** Text is indistinguishable from the source: above 48 dB luma PSNR. */
 export const SHARP_QUANTIZER = 16;
 /** Updates use no finer quantizer, because their bytes are latency: about 37 dB on dense text. */
-const FINEST_UPDATE_QUANTIZER = 30;
+const FINEST_UPDATE_QUANTIZER = 31;
 /** Small text is still legible: about 31 dB. Past it, the frame rate drops instead. */
 const COARSEST_UPDATE_QUANTIZER = 38;
 

@@ -65,13 +65,14 @@ export class SoftwareCapture implements WindowCapture {
     const previous = this.sequence;
     const { encoder, geometry } = this.prepareSequence(picture);
     const isKeyframe = request.isKeyframe || encoder !== previous?.encoder;
-    const changedBands = encoder.loadPicture(picture);
-    const hasChanged = changedBands.length > 0 || !isDeepStrictEqual(geometry, previous?.geometry);
+    const changedRegions = encoder.loadPicture(picture);
+    const hasChanged =
+      changedRegions.length > 0 || !isDeepStrictEqual(geometry, previous?.geometry);
     if (!isKeyframe && !hasChanged) return null;
 
     const data = isKeyframe
       ? await encoder.encodeKeyframe(request.targetBytes)
-      : await encoder.encodeUpdate(changedBands, request.targetBytes);
+      : await encoder.encodeUpdate(changedRegions, request.targetBytes);
     return { data, isKeyframe, geometry, isRefinable: encoder.isRefinable };
   }
 

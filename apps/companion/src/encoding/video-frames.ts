@@ -11,8 +11,8 @@ import { FFmpegError, Frame } from 'node-av/lib';
 
 import type { RowRange } from './picture-source';
 
-/** A band is one row of macroblocks: the unit in which pictures are compared, coded and refined. */
-export const BAND_HEIGHT = 16;
+export const MACROBLOCK_SIDE = 16;
+export const SAMPLES_PER_WORD = 4;
 export const BYTES_PER_PIXEL = 4;
 export const THREAD_COUNT = Math.min(4, availableParallelism());
 
@@ -38,6 +38,8 @@ export function allocateYuvFrame(size: Size): Frame {
   const frame = allocateFrame(size, AV_PIX_FMT_YUV420P);
   frame.colorSpace = AVCOL_SPC_BT709;
   frame.colorRange = AVCOL_RANGE_MPEG;
+  // Whole rows are compared, including the uninitialized bytes that align them.
+  for (const bytes of frame.data ?? []) bytes.fill(0);
   return frame;
 }
 
@@ -69,15 +71,21 @@ export function getPlaneRows({ bytes, stride, subsampling }: Plane, rows: RowRan
   return bytes.subarray((rows.top / subsampling) * stride, (rows.bottom / subsampling) * stride);
 }
 
+/** The plane as 32-bit words, which compares and hashes four samples at a time. */
+export function getPlaneWords({ bytes }: Plane): Int32Array {
+  return new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length / SAMPLES_PER_WORD);
+}
+
+/** A band is one row of macroblocks: the unit in which pictures are converted, compared and refined. */
 export function getBandRows(bandIndex: number, pictureHeight: number): RowRange {
-  const top = bandIndex * BAND_HEIGHT;
-  return { top, bottom: Math.min(top + BAND_HEIGHT, pictureHeight) };
+  const top = bandIndex * MACROBLOCK_SIDE;
+  return { top, bottom: Math.min(top + MACROBLOCK_SIDE, pictureHeight) };
 }
 
 /** The indexes of the bands that `rows` touches. */
 export function listBands({ top, bottom }: RowRange): number[] {
   if (bottom <= top) return [];
-  const firstIndex = Math.floor(top / BAND_HEIGHT);
-  const length = Math.ceil(bottom / BAND_HEIGHT) - firstIndex;
+  const firstIndex = Math.floor(top / MACROBLOCK_SIDE);
+  const length = Math.ceil(bottom / MACROBLOCK_SIDE) - firstIndex;
   return Array.from({ length }, (_, offset) => firstIndex + offset);
 }

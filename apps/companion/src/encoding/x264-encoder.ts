@@ -1,4 +1,4 @@
-import type { Size } from '@remote-mac/protocol';
+import type { Rect, Size } from '@remote-mac/protocol';
 import {
   AV_FRAME_DATA_REGIONS_OF_INTEREST,
   AV_FRAME_DATA_VIDEO_HINT,
@@ -15,8 +15,7 @@ import {
 } from 'node-av/constants';
 import { Codec, CodecContext, FFmpegError, Log, Packet, Rational, type Frame } from 'node-av/lib';
 
-import type { RowRange } from './picture-source';
-import { getBandRows, THREAD_COUNT } from './video-frames';
+import { THREAD_COUNT } from './video-frames';
 
 const NOMINAL_FRAMES_PER_SECOND = 60;
 
@@ -34,7 +33,9 @@ const X264_PARAMETERS = [
   'me=umh',
   'merange=128',
   'cabac=1',
-  'deadzone-inter=11',
+  // The default dead zone discards the faint edges of glyphs, which costs over 1 dB at the same size.
+  'deadzone-inter=6',
+  'deadzone-intra=6',
   `threads=${THREAD_COUNT}`,
   `lookahead-threads=${THREAD_COUNT}`,
 ];
@@ -47,8 +48,8 @@ const HINT_RECT_BYTES = 16;
 export interface PictureCoding {
   quantizer: number;
   isKeyframe: boolean;
-  /** The bands to code, ascending. The decoder keeps its pixels in the others. */
-  bands: readonly number[];
+  /** The macroblocks to code. The decoder keeps its pixels in the others. */
+  regions: readonly Rect[];
 }
 
 /** libx264 without delay: each picture yields its access unit. */
@@ -86,9 +87,8 @@ export class X264Encoder {
     frame.pts = this.frameCount;
     this.frameCount += 1n;
     frame.pictType = coding.isKeyframe ? AV_PICTURE_TYPE_I : AV_PICTURE_TYPE_NONE;
-    const codedRows = coding.bands.map((bandIndex) => getBandRows(bandIndex, this.size.height));
-    this.attachRegions(frame, codedRows);
-    this.attachChangeHint(frame, codedRows);
+    this.attachQuantizerOffsets(frame, coding.regions);
+    attachChangeHint(frame, coding.regions);
 
     FFmpegError.throwIfError(await this.context.sendFrame(frame), 'Encoding a picture');
     FFmpegError.throwIfError(this.context.receivePacketSync(this.packet), 'Reading a packet');
@@ -103,47 +103,32 @@ export class X264Encoder {
   }
 
   /** libx264 skips an unchanged macroblock only if its quantizer is no finer than the last one. */
-  private attachRegions(frame: Frame, codedRows: readonly RowRange[]): void {
+  private attachQuantizerOffsets(frame: Frame, codedRegions: readonly Rect[]): void {
     // The first region that holds a macroblock applies. An offset of 1 is the coarsest quantizer.
-    const regions = [
-      ...codedRows.map((rows) => ({ ...rows, offset: 0 })),
-      { top: 0, bottom: this.size.height, offset: 1 },
+    const fields = [
+      ...codedRegions.flatMap((region) => listRegionFields(region, 0)),
+      ...listRegionFields({ x: 0, y: 0, ...this.size }, 1),
     ];
+    const byteCount = fields.length * Int32Array.BYTES_PER_ELEMENT;
     frame.removeSideData(AV_FRAME_DATA_REGIONS_OF_INTEREST);
-    const bytes = frame.newSideData(
-      AV_FRAME_DATA_REGIONS_OF_INTEREST,
-      regions.length * REGION_BYTES,
-    );
-    new Int32Array(bytes.buffer, bytes.byteOffset).set(
-      // self_size, top, bottom, left, right, qoffset.num, qoffset.den
-      regions.flatMap(({ top, bottom, offset }) => [
-        REGION_BYTES,
-        top,
-        bottom,
-        0,
-        this.size.width,
-        offset,
-        1,
-      ]),
-    );
+    const { buffer, byteOffset } = frame.newSideData(AV_FRAME_DATA_REGIONS_OF_INTEREST, byteCount);
+    new Int32Array(buffer, byteOffset).set(fields);
   }
+}
 
-  private attachChangeHint(frame: Frame, codedRows: readonly RowRange[]): void {
-    frame.removeSideData(AV_FRAME_DATA_VIDEO_HINT);
-    const { buffer, byteOffset } = frame.newSideData(
-      AV_FRAME_DATA_VIDEO_HINT,
-      HINT_HEADER_BYTES + codedRows.length * HINT_RECT_BYTES,
-    );
-    // nb_rects, rect_offset, rect_size, type; then x, y, width and height of each rectangle.
-    const header = [
-      codedRows.length,
-      HINT_HEADER_BYTES,
-      HINT_RECT_BYTES,
-      AV_VIDEO_HINT_TYPE_CHANGED,
-    ];
-    new BigUint64Array(buffer, byteOffset, header.length).set(header.map(BigInt));
-    new Uint32Array(buffer, byteOffset + HINT_HEADER_BYTES).set(
-      codedRows.flatMap(({ top, bottom }) => [0, top, this.size.width, bottom - top]),
-    );
-  }
+/** AVRegionOfInterest: self_size, top, bottom, left, right, qoffset.num, qoffset.den. */
+function listRegionFields({ x, y, width, height }: Rect, quantizerOffset: number): number[] {
+  return [REGION_BYTES, y, y + height, x, x + width, quantizerOffset, 1];
+}
+
+function attachChangeHint(frame: Frame, regions: readonly Rect[]): void {
+  const byteCount = HINT_HEADER_BYTES + regions.length * HINT_RECT_BYTES;
+  frame.removeSideData(AV_FRAME_DATA_VIDEO_HINT);
+  const { buffer, byteOffset } = frame.newSideData(AV_FRAME_DATA_VIDEO_HINT, byteCount);
+  // AVVideoHint: nb_rects, rect_offset, rect_size, type. The rectangles follow it.
+  const header = [regions.length, HINT_HEADER_BYTES, HINT_RECT_BYTES, AV_VIDEO_HINT_TYPE_CHANGED];
+  new BigUint64Array(buffer, byteOffset, header.length).set(header.map(BigInt));
+  new Uint32Array(buffer, byteOffset + HINT_HEADER_BYTES).set(
+    regions.flatMap(({ x, y, width, height }) => [x, y, width, height]),
+  );
 }

@@ -38,7 +38,7 @@ export interface LinkEstimate {
 }
 
 export interface SecureLinkOptions {
-  ciphers: TransportCiphers;
+  ciphers: Pick<TransportCiphers, 'sendCipher' | 'receiveCipher'>;
   socket: { send(bytes: Uint8Array): void; close(): void };
   clock: Clock;
   listener: LinkListener;

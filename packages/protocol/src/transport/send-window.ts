@@ -6,7 +6,7 @@ import { MedianFilter } from './median-filter';
 import { RoundTripFilter } from './round-trip-filter';
 
 /** Fragments are paced so that at most this much waits at the slowest hop, plus one fragment. */
-const MAX_BACKLOG_MS = 25;
+const MAX_BACKLOG_MS = 20;
 /** Bytes in flight cover the round trip and this much jitter. Later than that, the link has stalled. */
 const JITTER_ALLOWANCE_MS = 50;
 /** Fragments shrink on a slow link, so that a frame has several whose spacing can be measured. */
