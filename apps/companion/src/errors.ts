@@ -37,11 +37,14 @@ export function runInBackground(logger: Logger, operation: string, task: Promise
   task.catch((error: unknown) => logFailure(logger, operation, error));
 }
 
-function describeForeignError({ name, message, stack = '' }: Error): object {
+function describeForeignError(error: Error): object {
+  const { name, message, stack = '' } = error;
+  // Node's system errors have one, such as ECONNREFUSED.
+  const code = 'code' in error ? error.code : undefined;
   // The stack starts with the message, which can span lines.
   const frames = stack
     .split('\n')
     .slice(message.split('\n').length)
     .map((line) => line.trim());
-  return { errorType: name, frames: frames.filter((line) => line.startsWith('at ')) };
+  return { errorType: name, code, frames: frames.filter((line) => line.startsWith('at ')) };
 }
