@@ -248,6 +248,16 @@ describe('resizing to the phone', () => {
     },
   );
 
+  editorTest(
+    'restores a frame that was partly off the screen',
+    async ({ virtualDesktop, desktop, editor }) => {
+      await moveWindow(virtualDesktop, editor.windowId, { x: -150, y: 100 });
+      const originalFrame = await desktop.getWindowFrame(editor.windowId);
+      await desktop.setWindowFrame(editor.windowId, { ...originalFrame, height: 760 });
+      expect(await desktop.setWindowFrame(editor.windowId, originalFrame)).toEqual(originalFrame);
+    },
+  );
+
   editorTest('keeps the window on the screen', async ({ desktop, editor }) => {
     const frame = await desktop.setWindowFrame(editor.windowId, {
       x: 1400,

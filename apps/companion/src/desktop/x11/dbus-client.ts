@@ -15,7 +15,8 @@ import { z } from 'zod';
 
 import { DesktopError } from '../desktop-error';
 
-const CALL_TIMEOUT_MS = 5_000;
+/** Includes the wait behind earlier calls, of which reading a menu bar sends thousands. */
+const CALL_TIMEOUT_MS = 10_000;
 const variantSchema = z.object({ value: z.unknown() });
 
 export const PROPERTIES_INTERFACE = 'org.freedesktop.DBus.Properties';
@@ -59,18 +60,22 @@ export class DbusClient {
 
   /** Resolves with the reply's first value. Rejects with `DBusError` when the peer does. */
   async callMethod<Reply>(object: DbusObject, method: DbusMethod, schema: z.ZodType<Reply>) {
-    const reply = await pTimeout(this.bus.call(new Message({ ...object, ...method })), {
-      milliseconds: CALL_TIMEOUT_MS,
-      fallback: () => {
-        throw new DesktopError('TIMEOUT', `No reply to ${method.member} in ${CALL_TIMEOUT_MS} ms`);
-      },
-    });
+    // Not pTimeout, which builds an error for each of the thousands of calls that read a menu bar.
+    let timer: NodeJS.Timeout | undefined;
+    const reply = await new Promise<Message | null>((resolve, reject) => {
+      timer = setTimeout(() => {
+        reject(
+          new DesktopError('TIMEOUT', `No reply to ${method.member} in ${CALL_TIMEOUT_MS} ms`),
+        );
+      }, CALL_TIMEOUT_MS);
+      this.bus.call(createMessage(object, method)).then(resolve, reject);
+    }).finally(() => clearTimeout(timer));
     return schema.parse(reply?.body[0]);
   }
 
   /** Calls a method without asking for a reply. */
   sendMethod(object: DbusObject, method: DbusMethod): void {
-    this.bus.send(new Message({ ...object, ...method, flags: MessageFlag.NO_REPLY_EXPECTED }));
+    this.bus.send(createMessage(object, method, MessageFlag.NO_REPLY_EXPECTED));
   }
 
   async readProperty<Value>(
@@ -125,6 +130,19 @@ export class DbusClient {
   close(): void {
     this.bus.disconnect();
   }
+}
+
+function createMessage({ destination, path }: DbusObject, method: DbusMethod, flags = 0): Message {
+  const { member, signature, body } = method;
+  return new Message({
+    destination,
+    path,
+    interface: method.interface,
+    member,
+    signature,
+    body,
+    flags,
+  });
 }
 
 /** Resolves with null when the peer answers with an error, as for an object that no longer exists. */

@@ -41,13 +41,14 @@ export class MenuReader {
   private async readItem(item: DbusObject, index: number, depth: number) {
     const title = await this.bus.readName(item);
     if (title === '') return null;
-    const [{ isEnabled, isChecked, isVisible }, submenuItems] = await Promise.all([
+    const [{ isEnabled, isChecked, isVisible }, keyBinding] = await Promise.all([
       this.bus.readStates(item),
-      this.listSubmenuItems(item),
+      catchPeerError(this.bus.readKeyBinding(item)),
     ]);
-    const children = submenuItems && (await this.readItems(submenuItems, depth + 1));
-    const keyBinding = children ? null : await catchPeerError(this.bus.readKeyBinding(item));
     const shortcut = formatShortcut(keyBinding ?? '');
+    // Only commands have shortcuts, which saves a call.
+    const submenuItems = shortcut === null ? await this.listSubmenuItems(item) : null;
+    const children = submenuItems && (await this.readItems(submenuItems, depth + 1));
     const node: MenuNode = { index, title, shortcut, isEnabled, isChecked, children };
     return { node, isVisible };
   }

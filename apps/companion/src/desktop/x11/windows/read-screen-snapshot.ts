@@ -12,17 +12,24 @@ const MAP_STATE_VIEWABLE = 2;
 /** Windows that are destroyed during the read are left out. */
 export async function readScreenSnapshot(connection: XConnection): Promise<ScreenSnapshot> {
   const { root, extensions } = connection;
+  const rootTree = queryTree(connection, root);
   const [managedWindows, topLevelWindows, rootGeometry, monitors, workArea] = await Promise.all([
-    readNumbers(connection, root, '_NET_CLIENT_LIST_STACKING').then((windowIds) =>
+    readNumbers(connection, root, '_NET_CLIENT_LIST').then((windowIds) =>
       readEach(windowIds, (windowId) => readManagedWindow(connection, windowId)),
     ),
-    queryTree(connection, root).then(({ children }) =>
+    rootTree.then(({ children }) =>
       readEach(children, (windowId) => readTopLevelWindow(connection, windowId)),
     ),
     readGeometry(connection, root),
     connection.sendRequest<Rect[]>((done) => extensions.xinerama.QueryScreens(done)),
     readNumbers(connection, root, '_NET_WORKAREA'),
   ]);
+  // _NET_CLIENT_LIST_STACKING has this order too, but openbox rewrites it on every click, which would
+  // invalidate the snapshot on the latency path.
+  const { children: stackedIds } = await rootTree;
+  managedWindows.sort(
+    (first, second) => stackedIds.indexOf(first.topLevelId) - stackedIds.indexOf(second.topLevelId),
+  );
   const screenRect = getOuterRect(rootGeometry);
   const [x = 0, y = 0, width = screenRect.width, height = screenRect.height] = workArea;
   return {

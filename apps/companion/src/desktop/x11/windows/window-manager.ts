@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Rect } from '@remote-mac/protocol';
+import { isSameSize, type Rect } from '@remote-mac/protocol';
 
 import type { AtomName } from '../connection/atoms';
 import { CURRENT_TIME, type XConnection } from '../connection/x-connection';
@@ -18,10 +18,17 @@ const STATE_ADD = 1;
 const NORTH_WEST_GRAVITY = 1;
 const MOVE_RESIZE_FLAGS = NORTH_WEST_GRAVITY | (0b1111 << 8) | (SOURCE_PAGER << 12);
 
+interface Resize {
+  originalFrame: Rect;
+  /** Set if the window was maximized: the frame that it had before that. */
+  unmaximizedFrame: Rect | null;
+  grantedFrame: Rect;
+}
+
 /** Asks the window manager to change windows, by the EWMH protocol. Rectangles are in pixels. */
 export class WindowManager {
-  /** The frames that `setFrame` took out of the maximized state, by window id. */
-  private readonly maximizedFrames = new Map<number, Rect>();
+  /** By window id, until the window is restored. */
+  private readonly resizes = new Map<number, Resize>();
 
   constructor(
     private readonly connection: XConnection,
@@ -38,25 +45,27 @@ export class WindowManager {
     );
   }
 
-  /** Resolves with the frame that the window manager granted. */
+  /**
+   * Resolves with the frame that the window manager granted. A new frame is kept on the screen. The
+   * original one is restored exactly, with its maximized state.
+   */
   async setFrame(windowId: number, frame: Rect): Promise<Rect> {
-    const snapshot = await this.tracker.getSnapshot();
-    const window = getManagedWindow(snapshot, windowId);
+    const window = await this.getWindow(windowId);
     if (isDeepStrictEqual(frame, window.frame)) return frame;
-    if (isDeepStrictEqual(frame, this.maximizedFrames.get(windowId))) {
-      this.maximizedFrames.delete(windowId);
-      await this.setMaximized(windowId, STATE_ADD);
-    } else {
-      if (window.isMaximized) {
-        this.maximizedFrames.set(windowId, window.frame);
-        await this.setMaximized(windowId, STATE_REMOVE);
-      }
-      const area = getUsableArea(snapshot, frame);
-      await this.moveAndResize(windowId, fitRect(frame, area));
-      // The app's minimum size may have pushed the window over the edge again.
-      await this.moveAndResize(windowId, fitRect((await this.getWindow(windowId)).frame, area));
+    const previous = this.resizes.get(windowId);
+    this.resizes.delete(windowId);
+
+    if (previous && isDeepStrictEqual(frame, previous.originalFrame)) {
+      await this.moveAndResize(windowId, previous.unmaximizedFrame ?? frame);
+      if (previous.unmaximizedFrame) await this.setMaximized(windowId, STATE_ADD);
+      return (await this.getWindow(windowId)).frame;
     }
-    return (await this.getWindow(windowId)).frame;
+
+    const isStillResized = previous && isSameSize(previous.grantedFrame, window.frame);
+    const original = isStillResized ? previous : await this.unmaximizeWindow(window);
+    const grantedFrame = await this.fitOnScreen(windowId, frame);
+    this.resizes.set(windowId, { ...original, grantedFrame });
+    return grantedFrame;
   }
 
   async moveAndResize(windowId: number, target: Rect): Promise<void> {
@@ -69,6 +78,20 @@ export class WindowManager {
       Math.max(1, target.height + clientRect.height - frame.height),
     ]);
     await this.waitUntilIdle();
+  }
+
+  private async unmaximizeWindow({ windowId, frame, isMaximized }: ManagedWindow) {
+    if (!isMaximized) return { originalFrame: frame, unmaximizedFrame: null };
+    await this.setMaximized(windowId, STATE_REMOVE);
+    return { originalFrame: frame, unmaximizedFrame: (await this.getWindow(windowId)).frame };
+  }
+
+  private async fitOnScreen(windowId: number, frame: Rect): Promise<Rect> {
+    const area = getUsableArea(await this.tracker.getSnapshot(), frame);
+    await this.moveAndResize(windowId, fitRect(frame, area));
+    // The app's minimum size may have pushed the window over the edge again.
+    await this.moveAndResize(windowId, fitRect((await this.getWindow(windowId)).frame, area));
+    return (await this.getWindow(windowId)).frame;
   }
 
   private async setMaximized(windowId: number, action: number): Promise<void> {
