@@ -129,4 +129,8 @@ const styles = StyleSheet.create({
   secondaryButton: { flexGrow: 1, flexShrink: 1 },
 });
 
-const SECONDARY_BUTTON = { variant: 'tinted', style: styles.secondaryButton } as const;
+const SECONDARY_BUTTON = {
+  variant: 'tinted',
+  size: 'small',
+  style: styles.secondaryButton,
+} as const;

@@ -56,7 +56,7 @@ export function StatusOverlay({ session, ...actions }: Actions & { session: Sess
       return (
         <ProgressCard
           title="Reconnecting…"
-          message={`The connection dropped. Try ${status.attempt} of ${status.maxAttemptCount}.`}
+          message={`Connection lost. Try ${status.attempt} of ${status.maxAttemptCount}.`}
           action={disconnectAction}
         />
       );
@@ -127,14 +127,14 @@ interface ProblemProps extends PropsWithChildren {
 /** Opaque, so that a locked or revoked desktop's last frame is not left on screen. */
 function ProblemScreen({ problem, actions, children }: ProblemProps) {
   const backgroundColor = useColors().background;
-  const { top, bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   return (
-    <View
-      style={[StyleSheet.absoluteFill, { backgroundColor, paddingTop: top, paddingBottom: bottom }]}
-    >
-      <BlockingState {...problem} actions={actions}>
-        {children}
-      </BlockingState>
+    <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>
+      <View style={[StyleSheet.absoluteFill, insets]}>
+        <BlockingState {...problem} actions={actions}>
+          {children}
+        </BlockingState>
+      </View>
     </View>
   );
 }
