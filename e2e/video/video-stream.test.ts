@@ -43,7 +43,7 @@ function createStream() {
   });
   const getCaptureListener = () => openCapture.mock.lastCall[2];
 
-  async function start() {
+  async function startStream() {
     await stream.start(link.host, NATIVE_RESOLUTION);
     await clock.advanceTime(100);
   }
@@ -60,7 +60,7 @@ function createStream() {
     listener,
     stream,
     getCaptureListener,
-    start,
+    startStream,
     changeContent,
   };
 }
@@ -69,16 +69,16 @@ const listKeyframeFlags = (frames) => frames.map((frame) => frame.isKeyframe);
 
 describe('frames', () => {
   test('sends one keyframe for a static window, and nothing more', async () => {
-    const { clock, frames, start } = createStream();
-    await start();
+    const { clock, frames, startStream } = createStream();
+    await startStream();
     await clock.advanceTime(30_000);
 
     expect(listKeyframeFlags(frames)).toEqual([true]);
   });
 
   test('sends a keyframe of a static window on request', async () => {
-    const { clock, frames, stream, start } = createStream();
-    await start();
+    const { clock, frames, stream, startStream } = createStream();
+    await startStream();
     stream.requestKeyframe();
     await clock.advanceTime(ROUND_TRIP_MS);
 
@@ -86,8 +86,8 @@ describe('frames', () => {
   });
 
   test('answers requests with the keyframe that is already in flight', async () => {
-    const { clock, frames, stream, start } = createStream();
-    await start();
+    const { clock, frames, stream, startStream } = createStream();
+    await startStream();
     for (let index = 0; index < 5; index += 1) {
       stream.requestKeyframe();
       await clock.advanceTime(5);
@@ -98,17 +98,17 @@ describe('frames', () => {
   });
 
   test('repeats a keyframe request that the encoder dropped', async () => {
-    const { clock, capture, frames, start } = createStream();
+    const { clock, capture, frames, startStream } = createStream();
     capture.encodeFrame.mockResolvedValueOnce(null);
-    await start();
+    await startStream();
     await clock.advanceTime(100);
 
     expect(listKeyframeFlags(frames)).toEqual([true]);
   });
 
   test('limits a window that changes every millisecond to about 75 frames per second', async () => {
-    const { clock, frames, getCaptureListener, start } = createStream();
-    await start();
+    const { clock, frames, getCaptureListener, startStream } = createStream();
+    await startStream();
     for (let elapsedMs = 0; elapsedMs < 1000; elapsedMs += 1) {
       getCaptureListener().onContentChanged();
       await clock.advanceTime(1);
@@ -119,8 +119,8 @@ describe('frames', () => {
   });
 
   test('increments the geometry generation when the window size changes', async () => {
-    const { capture, frames, changeContent, start } = createStream();
-    await start();
+    const { capture, frames, changeContent, startStream } = createStream();
+    await startStream();
     await changeContent();
     capture.encodeFrame.mockResolvedValue(createFrame(true, 200));
     await changeContent();
@@ -131,18 +131,18 @@ describe('frames', () => {
 
 describe('latency', () => {
   test('reports the time from capture to acknowledgement after the first frame', async () => {
-    const { clock, capture, listener, start } = createStream();
+    const { clock, capture, listener, startStream } = createStream();
     capture.encodeFrame.mockImplementation(
       () => new Promise((resolve) => clock.startTimer(20, () => resolve(createFrame(true)))),
     );
-    await start();
+    await startStream();
 
     expect(listener.onLatency.mock.calls).toEqual([[ROUND_TRIP_MS + 20]]);
   });
 
   test('follows the round trip while the window is static', async () => {
-    const { clock, link, listener, start } = createStream();
-    await start();
+    const { clock, link, listener, startStream } = createStream();
+    await startStream();
     link.conditions = { ...link.conditions, roundTripMs: 100 };
     await clock.advanceTime(10_000);
 
@@ -152,17 +152,17 @@ describe('latency', () => {
 
 describe('lifecycle', () => {
   test('begins with a keyframe again after a stop', async () => {
-    const { frames, stream, start } = createStream();
-    await start();
+    const { frames, stream, startStream } = createStream();
+    await startStream();
     await stream.stop();
-    await start();
+    await startStream();
 
     expect(listKeyframeFlags(frames)).toEqual([true, true]);
   });
 
   test('discards a frame that was being encoded at the stop', async () => {
-    const { clock, frames, stream, getCaptureListener, start } = createStream();
-    await start();
+    const { clock, frames, stream, getCaptureListener, startStream } = createStream();
+    await startStream();
     getCaptureListener().onContentChanged();
     await stream.stop();
     await clock.advanceTime(100);
@@ -183,16 +183,16 @@ describe('lifecycle', () => {
   });
 
   test('rejects with the error of a capture that cannot open', async () => {
-    const { openCapture, start } = createStream();
+    const { openCapture, startStream } = createStream();
     openCapture.mockRejectedValue(new DesktopError('WINDOW_NOT_FOUND', 'Window 1 is closed'));
 
-    await expect(start()).rejects.toMatchObject({ code: 'WINDOW_NOT_FOUND' });
+    await expect(startStream()).rejects.toMatchObject({ code: 'WINDOW_NOT_FOUND' });
   });
 
   test('reports a capture that opens but never yields a picture', async () => {
-    const { clock, capture, openCapture, listener, start } = createStream();
+    const { clock, capture, openCapture, listener, startStream } = createStream();
     openCapture.mockResolvedValue(capture);
-    await start();
+    await startStream();
     await clock.advanceTime(KEYFRAME_TIMEOUT_MS);
 
     expect(listener.onStopped.mock.calls).toEqual([['captureFailed']]);
@@ -200,8 +200,8 @@ describe('lifecycle', () => {
   });
 
   test('reports an encoder error', async () => {
-    const { capture, listener, changeContent, start } = createStream();
-    await start();
+    const { capture, listener, changeContent, startStream } = createStream();
+    await startStream();
     capture.encodeFrame.mockRejectedValue(new Error('Encoder failed'));
     await changeContent();
 
@@ -209,8 +209,8 @@ describe('lifecycle', () => {
   });
 
   test('leaves no timer after a stop', async () => {
-    const { clock, link, stream, start } = createStream();
-    await start();
+    const { clock, link, stream, startStream } = createStream();
+    await startStream();
     await stream.stop();
     link.host.close();
     link.phone.close();
