@@ -9,10 +9,16 @@ export class FakeSharedObject {
   readonly connect = this.createRecorder('connect');
   readonly send = this.createRecorder('send');
   readonly enqueueFrame = this.createRecorder('enqueueFrame');
-  readonly release = this.createRecorder('release');
+  readonly close = this.createRecorder('close');
 
   constructor() {
     FakeSharedObject.latestInstance = this;
+  }
+
+  release(): void {
+    this.calls.push(['release']);
+    // Hermes cannot clear the native state of a frozen object.
+    if (Object.isFrozen(this)) throw new Error('failed to define internal native state property');
   }
 
   addListener(eventName: string, listener: Listener): { remove(): void } {
