@@ -6,9 +6,12 @@ import { z } from 'zod';
 import type { Companion } from '../companion';
 import { StorageError } from '../storage/storage-error';
 import { adminCommandSchema, runAdminCommand } from './admin-command';
+import type { HistorySlice } from './history-slice';
 
 /** A window that falls further behind is disconnected. It reconnects and gets the latest state. */
 const MAX_BUFFERED_BYTES = 1024 * 1024;
+
+const historyQuerySchema = z.object({ limit: z.coerce.number().int().positive() });
 
 export function addAdminRoutes(
   server: FastifyInstance,
@@ -18,7 +21,17 @@ export function addAdminRoutes(
   const offerSockets = new Set<WebSocket>();
 
   server.get('/ping', (_request, reply) => reply.code(204).send());
-  server.get('/history', () => companion.listHistory());
+
+  server.get('/history', (request, reply) => {
+    const { data: query, error } = historyQuerySchema.safeParse(request.query);
+    if (!query) return reply.code(400).send({ message: z.prettifyError(error) });
+    const entries = companion.listHistory();
+    const slice: HistorySlice = {
+      entries: entries.slice(0, query.limit),
+      totalCount: entries.length,
+    };
+    return reply.send(slice);
+  });
 
   server.get('/state', { websocket: true }, (socket) => {
     const sendState = () => {

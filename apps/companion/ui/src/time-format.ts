@@ -16,7 +16,7 @@ function getDayStartMs(epochMs: number): number {
 }
 
 /** Calendar days in the local time zone. Rounding absorbs daylight-saving changes. */
-export function countDaysBetween(earlierEpochMs: number, laterEpochMs: number): number {
+function countDaysBetween(earlierEpochMs: number, laterEpochMs: number): number {
   return Math.round((getDayStartMs(laterEpochMs) - getDayStartMs(earlierEpochMs)) / DAY_MS);
 }
 

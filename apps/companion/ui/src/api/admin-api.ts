@@ -1,14 +1,16 @@
 import type { AdminCommand } from '../../../src/admin/admin-command';
-import type { HistoryEntry } from '../../../src/companion-state';
+import type { HistorySlice } from '../../../src/admin/history-slice';
 import { getFragmentParameter } from './fragment';
 
 /** A command can wait for the owner to answer a keychain prompt. */
 const REQUEST_TIMEOUT_MS = 60_000;
 const UNAUTHORIZED_STATUS = 401;
 
-function createApiUrl(route: string, protocol: 'http' | 'ws'): string {
-  const query = new URLSearchParams({ token: getFragmentParameter('token') ?? '' });
-  return `${protocol}://${location.host}/api/${route}?${query}`;
+/** `route` may have a query. */
+function createApiUrl(route: string, protocol: 'http' | 'ws'): URL {
+  const url = new URL(`${protocol}://${location.host}/api/${route}`);
+  url.searchParams.set('token', getFragmentParameter('token') ?? '');
+  return url;
 }
 
 function fetchRoute(route: string, init: RequestInit = {}): Promise<Response> {
@@ -28,8 +30,8 @@ export async function isTokenRefused(): Promise<boolean> {
   return response?.status === UNAUTHORIZED_STATUS;
 }
 
-export async function fetchHistory(): Promise<HistoryEntry[]> {
-  const response = await fetchRoute('history');
+export async function fetchHistory(limit: number): Promise<HistorySlice> {
+  const response = await fetchRoute(`history?limit=${limit}`);
   if (!response.ok) throw new Error(`GET /api/history answered ${response.status}`);
   return response.json();
 }

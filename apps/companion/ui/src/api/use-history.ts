@@ -1,26 +1,28 @@
 import { useEffect, useState } from 'react';
 
-import type { HistoryEntry } from '../../../src/companion-state';
+import type { HistorySlice } from '../../../src/admin/history-slice';
 import { fetchHistory } from './admin-api';
 
-type HistoryResult =
-  { type: 'loading' } | { type: 'failed' } | { type: 'loaded'; entries: HistoryEntry[] };
+const INITIAL_ENTRY_COUNT = 20;
 
-/** Loads the history, and again whenever `revision` changes. */
-export function useHistory(revision: number): { result: HistoryResult; reloadHistory: () => void } {
+type HistoryResult = { type: 'loading' } | { type: 'failed' } | ({ type: 'loaded' } & HistorySlice);
+
+/** Loads the newest entries, and again whenever `revision` changes. `loadMore` also retries. */
+export function useHistory(revision: number): { result: HistoryResult; loadMore: () => void } {
   const [result, setResult] = useState<HistoryResult>({ type: 'loading' });
-  const [attemptCount, setAttemptCount] = useState(0);
+  const [limit, setLimit] = useState(INITIAL_ENTRY_COUNT);
 
   useEffect(() => {
     let isCurrent = true;
-    fetchHistory().then(
-      (entries) => isCurrent && setResult({ type: 'loaded', entries }),
+    fetchHistory(limit).then(
+      (slice) => isCurrent && setResult({ type: 'loaded', ...slice }),
       () => isCurrent && setResult({ type: 'failed' }),
     );
     return () => {
       isCurrent = false;
     };
-  }, [revision, attemptCount]);
+  }, [revision, limit]);
 
-  return { result, reloadHistory: () => setAttemptCount(attemptCount + 1) };
+  // Doubling keeps the total transfer linear in the number of entries shown.
+  return { result, loadMore: () => setLimit(limit * 2) };
 }

@@ -1,5 +1,4 @@
 import { Smartphone } from 'lucide-react';
-import { useEffect, useRef, useState } from 'react';
 
 import type { HistoryEntry } from '../../../src/companion-state';
 import { IconTile } from '../components/icon-tile';
@@ -7,7 +6,6 @@ import { Row } from '../components/row';
 import { formatDayHeading, formatTimeRange } from '../time-format';
 import { useCurrentTime } from '../use-current-time';
 
-const BATCH_ENTRY_COUNT = 40;
 const REFRESH_INTERVAL_MS = 60_000;
 
 function groupByDayHeading(
@@ -24,22 +22,9 @@ function groupByDayHeading(
   return entriesByHeading;
 }
 
-/** Renders one batch of `entries`, and another each time the end of the list scrolls into view. */
 export function HistoryList({ entries }: { entries: HistoryEntry[] }) {
   const nowEpochMs = useCurrentTime(REFRESH_INTERVAL_MS);
-  const [visibleCount, setVisibleCount] = useState(BATCH_ENTRY_COUNT);
-  const placeholderRef = useRef<HTMLDivElement>(null);
-  const hasHiddenEntries = visibleCount < entries.length;
-
-  useEffect(() => {
-    const observer = new IntersectionObserver(([placeholder]) => {
-      if (placeholder?.isIntersecting) setVisibleCount(visibleCount + BATCH_ENTRY_COUNT);
-    });
-    if (placeholderRef.current) observer.observe(placeholderRef.current);
-    return () => observer.disconnect();
-  }, [visibleCount, hasHiddenEntries]);
-
-  const days = [...groupByDayHeading(entries.slice(0, visibleCount), nowEpochMs)];
+  const days = [...groupByDayHeading(entries, nowEpochMs)];
   return (
     <>
       {days.map(([heading, dayEntries]) => (
@@ -52,7 +37,6 @@ export function HistoryList({ entries }: { entries: HistoryEntry[] }) {
           </ul>
         </section>
       ))}
-      {hasHiddenEntries && <div ref={placeholderRef} className="history-placeholder skeleton" />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { History, RefreshCw, Trash2, TriangleAlert } from 'lucide-react';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useHistory } from '../api/use-history';
 import { Button } from '../components/button';
@@ -12,10 +12,11 @@ import { formatCount } from '../time-format';
 import { HistoryList } from './history-list';
 
 export function HistoryPage({ state, sendCommand }: PageProps) {
-  const { result, reloadHistory } = useHistory(state.historyRevision);
+  const { result, loadMore } = useHistory(state.historyRevision);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
-  const entries = result.type === 'loaded' ? result.entries : [];
-  const endedCount = entries.filter(({ endedAt }) => endedAt !== null).length;
+  const { entries, totalCount } =
+    result.type === 'loaded' ? result : { entries: [], totalCount: 0 };
+  const endedCount = totalCount - entries.filter(({ endedAt }) => endedAt === null).length;
 
   return (
     <>
@@ -34,7 +35,7 @@ export function HistoryPage({ state, sendCommand }: PageProps) {
           title="Couldn’t load the history"
           body="The companion didn’t answer."
         >
-          <Button size="large" variant="primary" icon={RefreshCw} onClick={reloadHistory}>
+          <Button size="large" variant="primary" icon={RefreshCw} onClick={loadMore}>
             Try again
           </Button>
         </MessageView>
@@ -48,6 +49,9 @@ export function HistoryPage({ state, sendCommand }: PageProps) {
         />
       )}
       {entries.length > 0 && <HistoryList entries={entries} />}
+      {entries.length < totalCount && (
+        <LoadMorePlaceholder key={entries.length} onVisible={loadMore} />
+      )}
       {isConfirmingClear && (
         <ConfirmDialog
           icon={Trash2}
@@ -60,4 +64,19 @@ export function HistoryPage({ state, sendCommand }: PageProps) {
       )}
     </>
   );
+}
+
+function LoadMorePlaceholder({ onVisible }: { onVisible: () => void }) {
+  const elementRef = useRef<HTMLDivElement>(null);
+  const handleVisible = useEffectEvent(onVisible);
+  useEffect(() => {
+    const observer = new IntersectionObserver((changes) => {
+      if (!changes.some(({ isIntersecting }) => isIntersecting)) return;
+      observer.disconnect();
+      handleVisible();
+    });
+    if (elementRef.current) observer.observe(elementRef.current);
+    return () => observer.disconnect();
+  }, []);
+  return <div ref={elementRef} className="history-placeholder skeleton" />;
 }
