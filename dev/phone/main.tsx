@@ -5,6 +5,7 @@ import { use } from 'react';
 
 import { App } from '../../apps/phone/src/app';
 import { pairIfPreapproved } from './dev-api';
+import { imitateTouch } from './imitate-touch';
 import { PhoneFrame } from './phone-frame';
 import { createPreviewServices } from './services/create-preview-services';
 import { SystemBars } from './system-bars';
@@ -12,15 +13,8 @@ import { SystemBars } from './system-bars';
 const isInsideFrame = window.parent !== window;
 const isDesktopBrowser = matchMedia('(min-width: 700px) and (pointer: fine)').matches;
 
-/** On a phone, touching a button or the video leaves the focused text field focused. */
-function keepTextFocus(event: MouseEvent): void {
-  const isTextField = (target: unknown) =>
-    target instanceof Element && target.matches('input, textarea');
-  if (isTextField(document.activeElement) && !isTextField(event.target)) event.preventDefault();
-}
-
 function createPreviewApp() {
-  document.addEventListener('mousedown', keepTextFocus, { capture: true });
+  imitateTouch();
   const { services, controls } = createPreviewServices({
     hasSystemBars: isInsideFrame,
     ...window.initialPreviewOptions,

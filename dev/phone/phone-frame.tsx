@@ -18,11 +18,9 @@ export function PhoneFrame() {
   );
   return (
     <main style={styles.page}>
-      <iframe
-        title="Phone"
-        src={location.href}
-        style={{ ...styles.phone, ...size, transform: `translate(-50%, -50%) scale(${scale})` }}
-      />
+      <div style={{ ...styles.phone, transform: `translate(-50%, -50%) scale(${scale})` }}>
+        <iframe title="Phone" src={location.href} style={{ ...styles.screen, ...size }} />
+      </div>
       <button onClick={() => setIsLandscape(!isLandscape)} style={styles.button}>
         Rotate
       </button>
@@ -43,6 +41,7 @@ const styles = {
     borderRadius: 56,
     background: '#14161A',
   },
+  screen: { display: 'block', border: 0, clipPath: 'inset(0 round 46px)' },
   button: {
     position: 'absolute',
     top: 16,

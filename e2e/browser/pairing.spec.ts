@@ -107,6 +107,29 @@ test('keeps an approved host and its nickname across a restart', async ({ phone,
   await expect(phone.getButton(/^Work Mac, Online, 192\.168\.1\.24/)).toBeVisible();
 });
 
+async function swipeHostLeft(phone) {
+  const { mouse } = phone.page;
+  const card = await phone.getButton(/^Studio Mac, Online/).boundingBox();
+  await mouse.move(card.x + card.width - 10, card.y + 30);
+  await mouse.down();
+  await mouse.move(card.x + 40, card.y + 30, { steps: 12 });
+  await mouse.up();
+}
+
+test('declining the confirmation after a swipe keeps the host in the list', async ({
+  phone,
+  companion,
+  page,
+}) => {
+  await phone.openPaired(companion);
+  const dismissal = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+
+  await swipeHostLeft(phone);
+  await dismissal;
+
+  await expect(phone.getButton(/^Studio Mac, Online/)).toBeVisible();
+});
+
 test('swiping a host left removes it and revokes the phone on the host', async ({
   phone,
   companion,
@@ -114,12 +137,8 @@ test('swiping a host left removes it and revokes the phone on the host', async (
 }) => {
   await phone.openPaired(companion);
   page.once('dialog', (dialog) => dialog.accept());
-  const card = await phone.getButton(/^Studio Mac, Online/).boundingBox();
 
-  await page.mouse.move(card.x + card.width - 10, card.y + 30);
-  await page.mouse.down();
-  await page.mouse.move(card.x + 40, card.y + 30, { steps: 12 });
-  await page.mouse.up();
+  await swipeHostLeft(phone);
 
   await expect(phone.getHeading('No desktops paired')).toBeVisible();
   await expect.poll(() => companion.getState().devices).toEqual([]);

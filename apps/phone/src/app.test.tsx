@@ -60,6 +60,17 @@ describe('the biometric lock', () => {
     expect(phone.host.listMessages('session.resume')).toHaveLength(1);
   });
 
+  it('stops prompting once the app is unmounted', async () => {
+    const phone = await launchLockedPhone('succeeded');
+    const authenticateUser = jest.spyOn(phone.services.biometrics, 'authenticateUser');
+    screen.unmount();
+
+    await setAppState(phone, 'background');
+    await setAppState(phone, 'active');
+
+    expect(authenticateUser).not.toHaveBeenCalled();
+  });
+
   it('does not lock for a system prompt', async () => {
     await setAppState(await launchLockedPhone('succeeded'), 'inactive');
 

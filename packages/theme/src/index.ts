@@ -16,7 +16,7 @@ const lightColors = {
   switchTrack: '#A9B1BE',
   switchThumb: '#FFFFFF',
   /** Controls that float over video. */
-  floatingSurface: '#FFFFFFF2',
+  floatingSurface: '#FFFFFF',
   floatingBorder: '#1013181F',
   scrim: '#00000099',
   shadow: '#10131826',
@@ -41,7 +41,7 @@ const darkColors: Colors = {
   selectedFill: '#3B4454',
   switchTrack: '#626C7E',
   switchThumb: '#FFFFFF',
-  floatingSurface: '#20252FF2',
+  floatingSurface: '#20252F',
   floatingBorder: '#FFFFFF24',
   scrim: '#000000A6',
   shadow: '#00000080',

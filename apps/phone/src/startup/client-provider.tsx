@@ -22,7 +22,7 @@ export function ClientProvider({ children }: PropsWithChildren) {
     const lock = new AppLock(services);
     openClient({ ...services, appState: lock }).then(
       (client) => {
-        lock.startWatching(client.settings.state);
+        if (client.settings.state.biometricLockEnabled) lock.lockApp();
         setStartup({ type: 'open', client, lock });
       },
       (error: unknown) => {
@@ -31,6 +31,11 @@ export function ClientProvider({ children }: PropsWithChildren) {
       },
     );
   }, [services, startup.type]);
+
+  // Android remounts the app in the same JavaScript runtime when it recreates the activity.
+  useEffect(() => {
+    if (startup.type === 'open') return startup.lock.startWatching(startup.client.settings.state);
+  }, [startup]);
 
   switch (startup.type) {
     case 'opening':

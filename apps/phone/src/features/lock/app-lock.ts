@@ -5,7 +5,7 @@ import { proxy } from 'valtio';
 import type { Services } from '../../services';
 
 /**
- * With the setting on, locks the app at launch and whenever it enters the background. The client
+ * With the setting on, locks the app whenever it enters the background. The client
  * sees a locked app as being in the background, so no session resumes under the lock screen.
  */
 export class AppLock implements AppStateSource {
@@ -17,12 +17,11 @@ export class AppLock implements AppStateSource {
 
   constructor(private readonly services: Pick<Services, 'appState' | 'biometrics'>) {}
 
-  /** Call once. `settings` is read again each time the app enters the background. */
-  startWatching(settings: Pick<Settings, 'biometricLockEnabled'>): void {
+  /** `settings` is read again each time the app enters the background. */
+  startWatching(settings: Pick<Settings, 'biometricLockEnabled'>): Unsubscribe {
     const { appState } = this.services;
-    if (settings.biometricLockEnabled) this.lockApp();
     this.promptIfDue();
-    appState.subscribe((state) => {
+    return appState.subscribe((state) => {
       // Android's passcode prompt is another activity, which puts this app in the background.
       const hasLeftApp = state === 'background' && !this.isAuthenticating;
       if (hasLeftApp && settings.biometricLockEnabled) this.lockApp();
@@ -54,7 +53,7 @@ export class AppLock implements AppStateSource {
     this.notifyListeners();
   }
 
-  private lockApp(): void {
+  lockApp(): void {
     this.state.isLocked = true;
     this.shouldPrompt = true;
     // The keyboard is drawn above the lock screen.

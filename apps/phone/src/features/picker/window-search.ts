@@ -1,8 +1,8 @@
+import { foldText } from '@remote-mac/client';
 import type { RunningWindow } from '@remote-mac/protocol';
 
 /** An app with more windows takes several cards, so that the list can recycle them. */
 const MAX_WINDOWS_PER_CARD = 4;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 interface SearchEntry {
   window: RunningWindow;
@@ -58,9 +58,4 @@ function splitIntoCards(appWindows: RunningWindow[]): AppCardData[] {
     const windows = appWindows.slice(startIndex, startIndex + MAX_WINDOWS_PER_CARD);
     return { firstWindow, windows, startIndex, matchCount: appWindows.length };
   });
-}
-
-/** Removes letter case and accents. */
-function foldText(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
 }
