@@ -258,6 +258,14 @@ describe('resizing to the phone', () => {
     },
   );
 
+  editorTest('follows every rotation with the picture', async ({ editor, startSession }) => {
+    const { session, screen } = await startSession(editor.windowId, { shouldResizeWindow: true });
+    for (const height of [390, 844, 390, 844, 390, 844]) {
+      session.setViewportSize({ width: 390 + 844 - height, height });
+      await expect.poll(() => screen.geometry.windowSize.height).toBe(height);
+    }
+  });
+
   editorTest('keeps the window on the screen', async ({ desktop, editor }) => {
     const frame = await desktop.setWindowFrame(editor.windowId, {
       x: 1400,

@@ -130,6 +130,18 @@ describe('text in an editor', () => {
 });
 
 describe('focus', () => {
+  test('causes no focus event in a window that has the focus', async ({
+    virtualDesktop,
+    desktop,
+  }) => {
+    const { windowId, listEvents, readOutput } = await launchEventWindow(virtualDesktop, desktop);
+    await desktop.focusWindow(windowId);
+    await desktop.focusWindow(windowId);
+    await desktop.typeText(windowId, 'a');
+    await expect.poll(() => listEvents(/KeyPress/)).toHaveLength(1);
+    expect(readOutput()).not.toContain('FocusOut');
+  });
+
   test('types into the streamed window after a sibling took the focus', async ({
     virtualDesktop,
     desktop,

@@ -45,5 +45,5 @@ export async function launchEventWindow(
       .filter(({ type }) => typePattern.test(type));
   }
 
-  return { child, windowId, listEvents };
+  return { child, windowId, listEvents, readOutput: () => output };
 }

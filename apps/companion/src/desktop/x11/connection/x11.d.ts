@@ -194,6 +194,7 @@ declare module 'x11' {
     ): Client;
     eventMask: Record<
       | 'PropertyChange'
+      | 'StructureNotify'
       | 'SubstructureNotify'
       | 'ButtonPress'
       | 'ButtonRelease'

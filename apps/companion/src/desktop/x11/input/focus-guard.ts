@@ -6,7 +6,7 @@ import { DesktopError } from '../../desktop-error';
 import { catchRequestError } from '../connection/request-tracker';
 import { CURRENT_TIME, NONE, type XConnection } from '../connection/x-connection';
 import { pollUntil } from '../../poll-until';
-import { clampNumber, containsPoint } from '../../rects';
+import { clampNumber, containsPoint, intersectRects } from '../../rects';
 import { getStreamedRect } from '../windows/android-emulator';
 import { findTopLevelId } from '../windows/read-screen-snapshot';
 import {
@@ -79,7 +79,9 @@ export class FocusGuard {
     // Another app's menu, or a screen locker, takes every key without holding the focus.
     const isUnmanaged = ({ topLevelId }: { topLevelId: number }) =>
       !snapshot.managedWindows.some((window) => window.topLevelId === topLevelId);
-    const topWindow = snapshot.topLevelWindows.at(-1);
+    const topWindow = snapshot.topLevelWindows.findLast(({ rect }) =>
+      intersectRects(rect, snapshot.screenRect),
+    );
     if (!topWindow || group.includes(topWindow) || !isUnmanaged(topWindow)) return true;
     return !(await this.isKeyboardGrabbed(focus));
   }
@@ -93,7 +95,7 @@ export class FocusGuard {
     return this.focusCache.topLevelId;
   }
 
-  /** X has no query for it, but a grab fails while another client holds one. */
+  /** X has no query for it, but a grab fails while another client holds one. Apps see its focus events. */
   private async isKeyboardGrabbed(windowId: number): Promise<boolean> {
     const { client } = this.connection;
     const status = await catchRequestError(

@@ -93,8 +93,11 @@ async function readManagedWindow(
   windowId: number,
 ): Promise<ManagedWindow> {
   const { client, getAtom } = connection;
-  // Selected before the properties are read, so that no change is missed.
-  client.ChangeWindowAttributes(windowId, { eventMask: x11.eventMask.PropertyChange });
+  // Selected before the window is read, so that no change is missed. A window manager resizes and
+  // maps a window separately from its frame.
+  client.ChangeWindowAttributes(windowId, {
+    eventMask: x11.eventMask.PropertyChange | x11.eventMask.StructureNotify,
+  });
   const [
     topLevelId,
     processId,

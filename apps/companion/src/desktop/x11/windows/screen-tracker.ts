@@ -21,7 +21,7 @@ const SNAPSHOT_PROPERTIES: AtomName[] = [
 interface SnapshotCache {
   snapshot: Promise<ScreenSnapshot>;
   /** Null while the snapshot is being read. */
-  topLevelIds: number[] | null;
+  windowIds: number[] | null;
 }
 
 interface TrackerEvents {
@@ -58,12 +58,14 @@ export class ScreenTracker extends EventEmitter<TrackerEvents> {
     if (this.cache) return this.cache.snapshot;
     const cache: SnapshotCache = {
       snapshot: readScreenSnapshot(this.connection),
-      topLevelIds: null,
+      windowIds: null,
     };
     cache.snapshot.then(
       (snapshot) => {
-        const windows = [...snapshot.managedWindows, ...snapshot.topLevelWindows];
-        cache.topLevelIds = windows.map(({ topLevelId }) => topLevelId);
+        cache.windowIds = [
+          ...snapshot.managedWindows.flatMap(({ windowId, topLevelId }) => [windowId, topLevelId]),
+          ...snapshot.topLevelWindows.map(({ topLevelId }) => topLevelId),
+        ];
         this.emit('snapshot', snapshot);
       },
       () => (this.cache = null),
@@ -77,7 +79,7 @@ export class ScreenTracker extends EventEmitter<TrackerEvents> {
       case 'PropertyNotify':
         return this.snapshotAtoms.includes(event.atom);
       case 'ConfigureNotify':
-        return this.cache?.topLevelIds?.includes(event.wid1) ?? true;
+        return this.cache?.windowIds?.includes(event.wid1) ?? true;
       case 'MapNotify':
       case 'UnmapNotify':
         return true;
