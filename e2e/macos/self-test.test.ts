@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { openTestMac } from '../../apps/companion/test/open-test-mac';
 import { listContractChecks } from '../desktop-contract/desktop-contract';
 import { runSelfTest } from './self-test';
+import { TEXT_EDIT_CHECKS } from './text-edit-checks';
 
 async function runOnDouble(prepareApp) {
   const { app, context, desktop } = await openTestMac({ prepareApp });
@@ -15,7 +16,7 @@ it('prints a line for each check, and goes on after a failure', async () => {
   const { lines } = await runOnDouble((app) => {
     app.handlers.captureThumbnail = () => Promise.resolve({ payload: Buffer.from('not a JPEG') });
   });
-  const checkCount = listContractChecks().length;
+  const checkCount = listContractChecks().length + Object.keys(TEXT_EDIT_CHECKS).length;
   expect(lines.filter((line) => !line.startsWith('PASS'))).toEqual([
     expect.stringMatching(/^FAIL {2}returns a thumbnail in the shape of the window: /),
     `${checkCount - 1} passed, 1 failed`,

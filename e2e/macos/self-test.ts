@@ -2,16 +2,18 @@ import type { Permission } from '../../apps/companion/src/desktop/desktop';
 import type { MacContext } from '../../apps/companion/src/desktop/macos/mac-context';
 import type { MacDesktop } from '../../apps/companion/src/desktop/macos/mac-desktop';
 import { listContractChecks } from '../desktop-contract/desktop-contract';
+import { runTextEditCheck, TEXT_EDIT_CHECKS } from './text-edit-checks';
 import { createTextEditFixture } from './text-edit-fixture';
 
 const PERMISSION_NAMES: [Permission, string][] = [
   ['accessibility', 'Accessibility'],
   ['screenRecording', 'Screen Recording'],
 ];
+const TEMPORARY_TEXT = 'Remote Mac self-test';
 
 type PrintLine = (line: string) => void;
 
-/** Runs the `Desktop` contract against TextEdit, and prints one line for each check. */
+/** Runs the `Desktop` contract and `TEXT_EDIT_CHECKS` against TextEdit, and prints one line for each check. */
 export async function runSelfTest(
   context: MacContext,
   desktop: MacDesktop,
@@ -22,20 +24,27 @@ export async function runSelfTest(
     return;
   }
   const fixture = createTextEditFixture(context, desktop);
-  // The checks overwrite the clipboard. Only text can be put back.
-  const clipboardText = await desktop.readClipboard().catch(() => '');
-  const checks = listContractChecks();
+  const checks = [
+    ...listContractChecks().map(({ name, run }) => ({ name, run: () => run(fixture) })),
+    ...Object.entries(TEXT_EDIT_CHECKS).map(([name, check]) => ({
+      name,
+      run: () => runTextEditCheck(context, desktop, check),
+    })),
+  ];
+  // The checks overwrite the clipboard, and it is restored only while it holds the temporary text.
+  await context.bridge.sendRequest('writeTemporaryClipboard', {}, Buffer.from(TEMPORARY_TEXT));
   let failureCount = 0;
   for (const { name, run } of checks) {
     try {
-      await run(fixture);
+      await run();
       printLine(`PASS  ${name}`);
     } catch (error) {
       failureCount += 1;
       printLine(`FAIL  ${name}: ${String(error).replace(/\s+/g, ' ')}`);
     }
   }
-  await desktop.writeClipboard(clipboardText);
+  await desktop.writeClipboard(TEMPORARY_TEXT);
+  await context.bridge.sendRequest('restoreClipboard', {});
   printLine(`${checks.length - failureCount} passed, ${failureCount} failed`);
 }
 

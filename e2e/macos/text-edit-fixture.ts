@@ -27,7 +27,15 @@ const TEXT_EDIT_DEFAULTS = {
   SmartCopyPaste: 'NO',
 };
 
-const textAreaSchema = z.object({ AXValue: attributeTypes.string });
+const textAreaSchema = z.object({
+  AXValue: attributeTypes.string,
+  AXPosition: attributeTypes.point,
+});
+
+export interface TextEditDocument extends ContractEditor {
+  /** The global y coordinate of the document's top edge, which moves as it scrolls. */
+  readContentTop(): Promise<number>;
+}
 
 export function createTextEditFixture(context: MacContext, desktop: MacDesktop): ContractFixture {
   return {
@@ -39,10 +47,10 @@ export function createTextEditFixture(context: MacContext, desktop: MacDesktop):
 }
 
 /** Each document gets a TextEdit process of its own, so the owner's documents are never touched. */
-async function openTextEdit(
+export async function openTextEdit(
   { bridge, runProgram }: MacContext,
   desktop: MacDesktop,
-): Promise<ContractEditor> {
+): Promise<TextEditDocument> {
   const directory = await mkdtemp(path.join(os.tmpdir(), 'remote-mac-self-test-'));
   const documentName = randomUUID();
   const documentPath = path.join(directory, `${documentName}.txt`);
@@ -63,18 +71,19 @@ async function openTextEdit(
     (await desktop.listWindows()).some(({ windowId }) => windowId === window.windowId),
   );
 
+  async function readTextArea() {
+    const textArea = await findDescendant(
+      bridge,
+      element.elementId,
+      ({ AXRole }) => AXRole === 'AXTextArea',
+    );
+    return readElement(bridge, textArea?.elementId ?? null, textAreaSchema);
+  }
+
   return {
     windowId: window.windowId,
-    async readText() {
-      const textArea = await findDescendant(
-        bridge,
-        element.elementId,
-        ({ AXRole }) => AXRole === 'AXTextArea',
-      );
-      return (
-        (await readElement(bridge, textArea?.elementId ?? null, textAreaSchema))?.AXValue ?? ''
-      );
-    },
+    readText: async () => (await readTextArea())?.AXValue ?? '',
+    readContentTop: async () => (await readTextArea())?.AXPosition.y ?? 0,
     async close() {
       await runProgram('/bin/kill', ['-KILL', String(window.processId)]);
       await rm(directory, { recursive: true, force: true });

@@ -23,6 +23,7 @@ export type Handlers = {
 export function createHandlers(app: FakeMacApp): Handlers {
   const { desktop, server, accessibility, input, captures } = app;
   const acceptRequest = () => undefined;
+  let originalClipboard = desktop.clipboard;
   const getCapture = (captureId: number) => {
     const capture = captures.get(captureId);
     if (!capture) throw new FakePlatformError(0);
@@ -60,7 +61,9 @@ export function createHandlers(app: FakeMacApp): Handlers {
     findWindowAtPoint: ({ appKitPoint }) => ({
       windowId: server.findWindowId(server.layout.convertToAppKit(appKitPoint)),
     }),
-    activateApplication: acceptRequest,
+    activateApplication: async ({ processId }) => {
+      if (processId === APP_PROCESS_ID && !server.shouldRefuseRaise) server.isOwnAppActive = true;
+    },
     getAppIcon: async ({ processId }) => {
       const [window] = server.listAppWindows(processId);
       return window && { payload: (await desktop.getAppIcon(window.windowId)).data };
@@ -111,6 +114,13 @@ export function createHandlers(app: FakeMacApp): Handlers {
       payload: Buffer.from(desktop.clipboard ?? '').subarray(0, maxBytes),
     }),
     writeClipboard: (_, payload) => desktop.writeClipboard(payload.toString()),
+    writeTemporaryClipboard: (_, payload) => {
+      originalClipboard = desktop.clipboard;
+      return desktop.writeClipboard(payload.toString());
+    },
+    restoreClipboard: async () => {
+      desktop.clipboard = originalClipboard;
+    },
 
     setStatusMenu: acceptRequest,
     showWindow: acceptRequest,

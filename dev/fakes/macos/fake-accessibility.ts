@@ -22,6 +22,8 @@ interface FakeElement {
 export class FakeAccessibility {
   /** When false, macOS lacks the private function that gives an element's window id. */
   hasWindowIds = true;
+  /** Attributes that replace those of an ordinary document window. */
+  readonly windowOverrides = new Map<FakeWindow, Record<string, unknown>>();
   private readonly idsByPath = new Map<string, number>();
   private readonly elementsById = new Map<number, FakeElement>();
 
@@ -70,7 +72,7 @@ export class FakeAccessibility {
   }
 
   private readApplication(processId: number): Record<string, unknown> | null {
-    const { offScreenReasons, visibleWindows } = this.server;
+    const { offScreenReasons, visibleWindows, isOwnAppActive } = this.server;
     const windows = this.server.listAppWindows(processId);
     const [frontWindow] = windows;
     if (!frontWindow) return null;
@@ -80,9 +82,11 @@ export class FakeAccessibility {
     );
     const getMenus = () => [APPLE_MENU, ...frontWindow.getMenus()];
     return {
-      AXFrontmost: focusedWindow !== undefined && focusedWindow === visibleWindows[0],
+      AXFrontmost:
+        !isOwnAppActive && focusedWindow !== undefined && focusedWindow === visibleWindows[0],
       AXHidden: false,
       AXFocusedWindow: focusedWindow && this.registerWindow(focusedWindow),
+      AXFocusedUIElement: focusedWindow && this.registerContent(focusedWindow),
       AXWindows: listedWindows.map((window) => this.registerWindow(window)),
       AXMenuBar: this.registerMenu(frontWindow, [], getMenus),
     };
@@ -105,6 +109,7 @@ export class FakeAccessibility {
           AXMinimized: offScreenReason === 'minimized',
           AXFullScreen: window.isFullScreen,
           AXChildren: [this.registerContent(window)],
+          ...this.windowOverrides.get(window),
         };
       },
       writeAttribute: (name, value) => {
@@ -119,8 +124,12 @@ export class FakeAccessibility {
   private registerContent(window: FakeWindow): { elementId: number } {
     return this.registerElement(`content ${window.windowId}`, {
       readAttributes: () => {
-        if (window instanceof EditorWindow) return { AXRole: 'AXTextArea', AXValue: window.text };
         const { x, y, width, height } = window.frame;
+        if (window instanceof EditorWindow) {
+          // A text area is as large as its document, and moves as that scrolls.
+          const AXPosition = { x, y: y - window.view.scrollOffset.y };
+          return { AXRole: 'AXTextArea', AXValue: window.text, AXPosition };
+        }
         const AXSubrole = window.isSimulator ? 'iOSContentGroup' : null;
         return { AXRole: 'AXGroup', AXSubrole, AXPosition: { x, y }, AXSize: { width, height } };
       },

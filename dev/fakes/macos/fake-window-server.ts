@@ -44,6 +44,8 @@ export class FakeWindowServer {
   readonly applicationOverrides = new Map<string, Partial<ApplicationInfo>>();
   /** When set, nothing changes the order of the windows. */
   shouldRefuseRaise = false;
+  /** The Swift app can be active without a window, and then no other app is. */
+  isOwnAppActive = false;
   private readonly bundleIds: string[] = [];
 
   constructor(readonly desktop: FakeDesktop) {
@@ -114,6 +116,7 @@ export class FakeWindowServer {
 
   async raiseWindow(window: FakeWindow): Promise<void> {
     if (this.shouldRefuseRaise) return;
+    this.isOwnAppActive = false;
     if (this.offScreenReasons.get(window) === 'otherSpace') this.offScreenReasons.delete(window);
     await this.desktop.focusWindow(window.windowId);
   }

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { coalesceCalls } from '../coalesce-calls';
 import type { Companion } from '../companion';
 import type { BridgeEvent, Params } from '../desktop/macos/bridge/messages';
 import type { MacContext } from '../desktop/macos/mac-context';
@@ -52,18 +53,21 @@ export class AppShell {
     const { context, companion, desktop } = this.options;
     const state = companion.getState();
     desktop.setShouldKeepAwake(state.settings.shouldKeepAwake);
-
-    const menu = createStatusMenu(state, this.isLoginItemEnabled);
-    if (!isDeepStrictEqual(menu, this.shownMenu)) {
-      this.shownMenu = menu;
-      const request = context.bridge.sendRequest('setStatusMenu', menu);
-      runInBackground(context.logger, 'Updating the status menu', request);
-    }
+    runInBackground(context.logger, 'Updating the status menu', this.updateStatusMenu());
 
     const approvalId = state.approval?.approvalId ?? null;
     if (approvalId !== null && approvalId !== this.shownApprovalId) this.runCommand('open');
     this.shownApprovalId = approvalId;
   }
+
+  /** One request at a time, because the Swift app serves concurrent requests in any order. */
+  private readonly updateStatusMenu = coalesceCalls(async () => {
+    const { context, companion } = this.options;
+    const menu = createStatusMenu(companion.getState(), this.isLoginItemEnabled);
+    if (isDeepStrictEqual(menu, this.shownMenu)) return;
+    await context.bridge.sendRequest('setStatusMenu', menu);
+    this.shownMenu = menu;
+  });
 
   /** Without `page`, an open window stays on its page, and a new one chooses its own. */
   private async showWindow(page?: 'pair'): Promise<void> {

@@ -13,12 +13,14 @@ import type {
   SimulatorCommand,
 } from '../desktop';
 import type { HostInfo } from './bridge/message-values';
+import { ignoreAppRefusal } from './bridge/platform-error';
 import { MacCapture } from './capture/mac-capture';
 import { WindowFollower } from './capture/window-follower';
 import { readClipboard, writeClipboard } from './host/clipboard';
 import { HostMonitor } from './host/host-monitor';
 import { openPermissionGrants, type PermissionGrants } from './host/permission-grants';
 import { PowerActivity } from './host/power-activity';
+import { isTextFieldFocused } from './input/focused-element';
 import { InputDevices } from './input/input-devices';
 import type { MacContext } from './mac-context';
 import { AppMenus } from './menus/app-menus';
@@ -27,6 +29,9 @@ import type { WindowSnapshot } from './windows/window-directory';
 import { getWindowFrame, setWindowFrame } from './windows/window-frames';
 import { captureThumbnail, getAppIcon } from './windows/window-images';
 import { createWindowServices, type WindowServices } from './windows/window-services';
+
+/** Longer text was pasted or dictated. One keystroke per character would delay the next input. */
+const MAX_KEYSTROKE_TEXT_LENGTH = 8;
 
 /** `signatureId` changes whenever a rebuild invalidates the app's permissions. */
 export async function openMacDesktop(
@@ -63,7 +68,7 @@ export class MacDesktop implements Desktop {
     this.monitor = new HostMonitor({ context, directory, grants, power: this.power });
     this.input = new InputDevices(context.bridge);
     this.menus = new AppMenus(context);
-    this.simulators = new SimulatorControls(context, this.windows, this.input);
+    this.simulators = new SimulatorControls(context, this.windows, this.input, hostInfo.processId);
   }
 
   /** Events report what differs from this state. */
@@ -128,9 +133,12 @@ export class MacDesktop implements Desktop {
       resolutionLimit,
       listener,
       readPlan: (limit) => follower.readPlan(limit),
-      onClosed: () => {
+      onClosed: async () => {
         this.captures.delete(capture);
         this.power.updateConditions({ isStreaming: this.captures.size > 0 });
+        await follower
+          .restorePosition()
+          .catch((error: unknown) => logFailure(context.logger, 'Moving a window back', error));
       },
     });
     this.captures.add(capture);
@@ -165,8 +173,12 @@ export class MacDesktop implements Desktop {
 
   async typeText(windowId: number, text: string) {
     const snapshot = await this.getSnapshot(windowId);
-    if (snapshot.simulator) await this.simulators.typeText(snapshot, snapshot.simulator, text);
-    else await this.input.typeText(text);
+    const { simulator, window } = snapshot;
+    if (simulator) return this.simulators.typeText(snapshot, simulator, text);
+    const shouldInsert =
+      text.length > MAX_KEYSTROKE_TEXT_LENGTH &&
+      (await isTextFieldFocused(this.context.bridge, window.processId).catch(ignoreAppRefusal));
+    return shouldInsert ? this.input.insertText(text) : this.input.typeText(text);
   }
 
   pressKey(_windowId: number, key: string, modifiers: readonly Modifier[]) {

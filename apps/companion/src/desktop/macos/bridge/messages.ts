@@ -107,6 +107,10 @@ const methodDefinitions = {
   readClipboard: defineMethod({ maxBytes: z.int() }, {}),
   /** The request's payload is UTF-8. */
   writeClipboard: defineMethod({}, {}),
+  /** Like `writeClipboard`, but the app keeps the previous contents in all their types. */
+  writeTemporaryClipboard: defineMethod({}, {}),
+  /** Puts them back unless something else was copied since. Also runs when the companion exits. */
+  restoreClipboard: defineMethod({}, {}),
 
   /** `symbolName` names an SF Symbol. The app appends Quit. */
   setStatusMenu: defineMethod({ symbolName: z.string(), items: z.array(statusMenuItemSchema) }, {}),

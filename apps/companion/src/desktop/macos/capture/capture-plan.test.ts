@@ -7,6 +7,7 @@ const window = {
   windowId: 1,
   processId: 10,
   layer: 0,
+  alpha: 1,
   isOnScreen: true,
   frame: { x: -1800, y: 300, width: 400, height: 300 },
 };
@@ -63,6 +64,11 @@ it('extends the picture to a menu, as far as the edge of the display', () => {
     windowSize: { width: 400, height: 300 },
     captureRect: { x: -120, y: 0, width: 520, height: 400 },
   });
+});
+
+it('keeps its plan when macOS adds the sharing indicator to the app', () => {
+  const indicator = { ...window, windowId: 2, frame: { ...window.frame, width: 66, height: 20 } };
+  expect(createPlan({ otherWindows: [indicator] })).toEqual(createPlan());
 });
 
 it("excludes the app's other windows and includes no other app", () => {

@@ -7,7 +7,7 @@ import type { ResolutionLimit } from '../../desktop';
 import { intersectRects, toRelativeRect, uniteRects } from '../../rects';
 import type { CaptureSource, WindowInfo } from '../bridge/message-values';
 import type { Display } from '../windows/displays';
-import { NORMAL_WINDOW_LAYER, type WindowSnapshot } from '../windows/window-directory';
+import { isContentWindow, type WindowSnapshot } from '../windows/window-directory';
 
 export interface CapturePlan {
   source: CaptureSource;
@@ -51,9 +51,10 @@ export function planCapture(input: CapturePlanInput): CapturePlan {
   const paddedRect = { ...shownRect, width, height };
   const globalRect = intersectRects(paddedRect, display.frame) ?? shownRect;
   const processIds = sortNumbers([...new Set(shownWindows.map(({ processId }) => processId))]);
+  // Capturing adds a small indicator window to the app. Excluding it would replace the stream again.
   const excludedWindows = snapshot.onScreenWindows.filter(
     (other) =>
-      other.layer === NORMAL_WINDOW_LAYER &&
+      isContentWindow(other) &&
       processIds.includes(other.processId) &&
       !shownWindows.some(({ windowId }) => windowId === other.windowId),
   );

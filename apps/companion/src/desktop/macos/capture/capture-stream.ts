@@ -12,7 +12,7 @@ import { rewriteKeyframeSps } from './rewrite-sps';
 export const FIRST_FRAME_TIMEOUT_MS = 4_000;
 /**
  * Frames are stamped as if they came at this rate, whatever their real spacing. The rate control
- * then gives each one the same share of the bitrate, which is how a byte budget reaches it.
+ * then gives each one the same share of the bitrate on average, which approximates a byte budget.
  */
 const FRAMES_PER_SECOND = 60;
 const MIN_BITS_PER_SECOND = 500_000;
@@ -36,7 +36,8 @@ export class CaptureStream {
   private hasNewPicture = false;
   private isKeyframePending = true;
   private frameIndex = 0;
-  private refinementCount = 0;
+  /** Frames returned for the latest picture: one update, then its refinements. */
+  private pictureFrameCount = 0;
   private dropCount = 0;
   private settleStart: ((error?: DesktopError) => void) | null = null;
   private cancelRetry: CancelTimer | null = null;
@@ -80,10 +81,11 @@ export class CaptureStream {
   async encodeFrame(request: EncodeRequest): Promise<EncodedFrame | null> {
     this.isKeyframePending ||= request.isKeyframe;
     const isUpdate = this.hasNewPicture || this.isKeyframePending;
-    const isRefinement =
-      request.purpose === 'refine' && this.refinementCount < MAX_REFINEMENT_COUNT;
-    if (!isUpdate && !isRefinement) return null;
+    const isRefinement = request.purpose === 'refine' && this.isRefinable;
+    const isRetry = this.dropCount > 0;
+    if (!isUpdate && !isRefinement && !isRetry) return null;
 
+    if (isUpdate) this.pictureFrameCount = 0;
     this.hasNewPicture = false;
     this.frameIndex += 1;
     const bitsPerSecond = Math.round(request.targetBytes * 8 * FRAMES_PER_SECOND);
@@ -100,12 +102,12 @@ export class CaptureStream {
 
     this.dropCount = 0;
     this.isKeyframePending &&= !isKeyframe;
-    this.refinementCount = isUpdate ? 0 : this.refinementCount + 1;
+    this.pictureFrameCount += 1;
     return {
       data: isKeyframe ? rewriteKeyframeSps(payload) : payload,
       isKeyframe,
       geometry: this.plan.geometry,
-      isRefinable: this.refinementCount < MAX_REFINEMENT_COUNT,
+      isRefinable: this.isRefinable,
     };
   }
 
@@ -120,13 +122,16 @@ export class CaptureStream {
     runInBackground(logger, 'Stopping a capture', request);
   }
 
+  private get isRefinable(): boolean {
+    return this.pictureFrameCount <= MAX_REFINEMENT_COUNT;
+  }
+
   /** The rate control drops frames after an overshoot, and a static window sends no other. */
   private retryDroppedFrame(): null {
     this.dropCount += 1;
     if (this.dropCount > MAX_CONSECUTIVE_DROP_COUNT) {
       throw new DesktopError('CAPTURE_FAILED', `The encoder dropped ${this.dropCount} frames`);
     }
-    this.hasNewPicture = true;
     this.cancelRetry?.();
     this.cancelRetry = this.context.clock.startTimer(DROPPED_FRAME_RETRY_DELAY_MS, () =>
       this.listener.onContentChanged(),

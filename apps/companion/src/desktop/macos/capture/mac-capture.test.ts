@@ -53,6 +53,18 @@ it('refines a static picture a fixed number of times', async () => {
   expect(refinementCount).toBe(MAX_REFINEMENT_COUNT);
 });
 
+it('does not restart refinement after a dropped frame', async () => {
+  const { app, encodeFrame } = await openEditorCapture();
+  await encodeFrame();
+  for (let count = 1; count < MAX_REFINEMENT_COUNT; count += 1)
+    await encodeFrame({ purpose: 'refine' });
+  const { encodeFrame: encodeNormally } = app.handlers;
+  app.handlers.encodeFrame = () => ({ isKeyframe: false });
+  await encodeFrame({ purpose: 'refine' });
+  app.handlers.encodeFrame = encodeNormally;
+  expect(await encodeFrame()).toMatchObject({ isRefinable: false });
+});
+
 it('rewrites the SPS of a keyframe', async () => {
   const { app, encodeFrame } = await openEditorCapture();
   const payload = Buffer.from('0000000127640028ac56c0780227e59a80808081', 'hex');
@@ -103,6 +115,23 @@ it('moves a window that is partly off its display onto it', async () => {
     app.desktop.editor.setFrame({ x: 2000, y: 1000 }),
   );
   expect(fake.editor.frame).toEqual({ x: 1660, y: 740, width: 900, height: 700 });
+});
+
+it('moves that window back when the capture closes', async () => {
+  const { fake, capture } = await openEditorCapture((app) =>
+    app.desktop.editor.setFrame({ x: 2000, y: 1000 }),
+  );
+  await capture.close();
+  expect(fake.editor.frame).toMatchObject({ x: 2000, y: 1000 });
+});
+
+it('leaves that window where the owner has dragged it since', async () => {
+  const { fake, capture } = await openEditorCapture((app) =>
+    app.desktop.editor.setFrame({ x: 2000, y: 1000 }),
+  );
+  fake.editor.setFrame({ x: 300, y: 200 });
+  await capture.close();
+  expect(fake.editor.frame).toMatchObject({ x: 300, y: 200 });
 });
 
 it('restores a window that is minimized while it streams', async () => {

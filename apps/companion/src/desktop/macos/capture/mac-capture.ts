@@ -31,7 +31,8 @@ interface MacCaptureOptions {
   listener: CaptureListener;
   /** Rejects with `WINDOW_NOT_FOUND` once the window has closed. */
   readPlan(resolutionLimit: ResolutionLimit): Promise<CapturePlan>;
-  onClosed(): void;
+  /** Never rejects. */
+  onClosed(): Promise<void>;
 }
 
 /** Follows a window. A stream is replaced only once its successor has a picture. */
@@ -85,7 +86,7 @@ export class MacCapture implements WindowCapture {
     this.isClosed = true;
     this.cancelTimer?.();
     this.replaceStream(null);
-    this.options.onClosed();
+    await this.options.onClosed();
   }
 
   private scheduleFollow(delayMs: number): void {

@@ -27,3 +27,22 @@ export async function readClipboard(bridge: Bridge): Promise<string> {
 export async function writeClipboard(bridge: Bridge, text: string): Promise<void> {
   await bridge.sendRequest('writeClipboard', {}, Buffer.from(text));
 }
+
+/** The clipboard holds `text` while `task` runs, and afterwards what it held before. */
+export async function runWithClipboardText(
+  bridge: Bridge,
+  text: string,
+  task: () => Promise<void>,
+): Promise<void> {
+  // A password manager no longer clears its entry once another process has rewritten it.
+  const { types } = await bridge.sendRequest('listClipboardTypes', {});
+  if (types.includes(CONCEALED_TYPE)) {
+    throw new DesktopError('CLIPBOARD_NOT_TEXT', 'The clipboard holds concealed content');
+  }
+  try {
+    await bridge.sendRequest('writeTemporaryClipboard', {}, Buffer.from(text));
+    await task();
+  } finally {
+    await bridge.sendRequest('restoreClipboard', {});
+  }
+}

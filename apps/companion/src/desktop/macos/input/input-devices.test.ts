@@ -114,7 +114,7 @@ describe('keyboard', () => {
     const { app, desktop, fake, editorId } = await openTestMac();
     app.input.layout = layout;
     fake.editor.setText('');
-    await desktop.typeText(editorId, 'Azerty 123 ^é Привет');
+    for (const word of ['Azerty ', '123 ', '^é ', 'Привет']) await desktop.typeText(editorId, word);
     await desktop.pressKey(editorId, 'a', ['meta']);
     expect(fake.editor.selectedText).toBe('Azerty 123 ^é Привет');
   });
@@ -137,6 +137,12 @@ describe('keyboard', () => {
     expect(listKeyDowns(app).at(-1)).toMatchObject({ keyCode: 44, flags: 0x12_000a });
   });
 
+  it('marks an arrow key with the numeric pad flag', async () => {
+    const { app, desktop, editorId } = await openTestMac();
+    await desktop.pressKey(editorId, 'ArrowUp', []);
+    expect(listKeyDowns(app)).toMatchObject([{ keyCode: 126, flags: 0x20_0000 }]);
+  });
+
   it('leaves no modifier down after a shortcut', async () => {
     const { app, desktop, editorId } = await openTestMac();
     await desktop.pressKey(editorId, 'Tab', ['shift', 'alt']);
@@ -157,6 +163,25 @@ describe('keyboard', () => {
     await expect(desktop.pressKey(editorId, '你', ['meta'])).rejects.toMatchObject({
       code: 'UNSUPPORTED',
     });
+  });
+
+  it('inserts long text into a text field in events of up to 20 code units', async () => {
+    const { app, desktop, editorId } = await openTestMac();
+    await desktop.typeText(editorId, 'abcПривет你好'.repeat(5));
+    expect(listKeyDowns(app).map(({ codeUnits }) => codeUnits.length)).toEqual([20, 20, 15]);
+  });
+
+  it('keeps each grapheme of inserted text in one event', async () => {
+    const { app, desktop, editorId } = await openTestMac();
+    await desktop.typeText(editorId, `${'a'.repeat(18)}👍🏽`);
+    expect(listKeyDowns(app).map(({ codeUnits }) => codeUnits.length)).toEqual([18, 4]);
+  });
+
+  it('types long text with real keys outside a text field', async () => {
+    const { app, desktop, fake } = await openTestMac();
+    await desktop.focusWindow(fake.terminal.windowId);
+    await desktop.typeText(fake.terminal.windowId, 'npm run build');
+    expect(listKeyDowns(app).map(({ codeUnits }) => codeUnits)).toEqual(Array(13).fill([]));
   });
 
   it('splits a grapheme of over 20 code units between code points', async () => {

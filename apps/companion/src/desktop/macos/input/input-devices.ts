@@ -5,7 +5,12 @@ import { DesktopError } from '../../desktop-error';
 import type { Bridge } from '../bridge/bridge';
 import type { InputEvent, MouseAction } from '../bridge/message-values';
 import { computeFlags, NAMED_KEY_CODES } from './key-codes';
-import { createKeystrokeEvents, createModifierEvents, createTextEvents } from './key-events';
+import {
+  createKeystrokeEvents,
+  createModifierEvents,
+  createTextEvents,
+  createUnicodeEvents,
+} from './key-events';
 import { findShortcutKeystroke, readKeystrokes } from './keyboard-layout';
 
 /** Lets the app see the pointer arrive before the press. */
@@ -55,6 +60,11 @@ export class InputDevices {
 
   async typeText(text: string): Promise<void> {
     await this.postEvents(createTextEvents(text, await readKeystrokes(this.bridge, 'text')));
+  }
+
+  /** Needs up to 20 times fewer events than `typeText`, but only a text field accepts them. */
+  insertText(text: string): Promise<void> {
+    return this.postEvents(createUnicodeEvents(text));
   }
 
   async pressKey(key: string, modifiers: readonly Modifier[]): Promise<void> {

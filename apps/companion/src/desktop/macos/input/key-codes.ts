@@ -1,5 +1,7 @@
 import type { Modifier, NamedKey } from '@remote-mac/protocol';
 
+const NUMERIC_PAD_FLAG = 0x20_0000;
+
 /** These keys are the same on every keyboard layout. */
 export const NAMED_KEY_CODES: Record<NamedKey, number> = {
   Enter: 36,
@@ -24,6 +26,15 @@ export const MODIFIER_KEYS: Record<Modifier, { keyCode: number; flags: number }>
   alt: { keyCode: 58, flags: 0x08_0020 },
   control: { keyCode: 59, flags: 0x04_0001 },
 };
+
+/**
+ * A keyboard marks its arrow keys with `maskNumericPad`, and views test for that. It also sets
+ * `maskSecondaryFn`, which is omitted because Control with an arrow would then leave the Space.
+ */
+export function getKeyFlags(keyCode: number): number {
+  const isArrow = keyCode >= NAMED_KEY_CODES.ArrowLeft && keyCode <= NAMED_KEY_CODES.ArrowUp;
+  return isArrow ? NUMERIC_PAD_FLAG : 0;
+}
 
 export function computeFlags(modifiers: readonly Modifier[]): number {
   return modifiers.reduce((flags, modifier) => flags | MODIFIER_KEYS[modifier].flags, 0);

@@ -2,7 +2,7 @@ import type { Modifier } from '@remote-mac/protocol';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { InputEvent } from '../bridge/message-values';
-import { computeFlags, MODIFIER_KEYS } from './key-codes';
+import { computeFlags, getKeyFlags, MODIFIER_KEYS } from './key-codes';
 import type { Keystroke } from './keyboard-layout';
 
 /** macOS cuts the text of a key event at this many UTF-16 code units. */
@@ -37,24 +37,27 @@ export function createKeystrokeEvents({ keyCode, modifiers }: Keystroke, text = 
 export function createTextEvents(text: string, keystrokes: Map<string, Keystroke>): InputEvent[] {
   return [...splitGraphemes(text)].flatMap((grapheme) => {
     const keystroke = keystrokes.get(grapheme);
-    if (keystroke) return createKeystrokeEvents(keystroke);
-    return splitLongGrapheme(grapheme).flatMap((part) =>
-      createKeystrokeEvents({ keyCode: 0, modifiers: [] }, part),
-    );
+    return keystroke ? createKeystrokeEvents(keystroke) : createUnicodeEvents(grapheme);
   });
 }
 
-function splitLongGrapheme(grapheme: string): string[] {
-  const parts: string[] = [];
-  let part = '';
-  for (const codePoint of grapheme) {
-    if (part.length + codePoint.length > MAX_EVENT_CODE_UNIT_COUNT) {
-      parts.push(part);
-      part = '';
+/** Puts as much of `text` into each event as fits. The key code of these events has no meaning. */
+export function createUnicodeEvents(text: string): InputEvent[] {
+  const segments = [...splitGraphemes(text)].flatMap((grapheme) =>
+    grapheme.length > MAX_EVENT_CODE_UNIT_COUNT ? [...grapheme] : grapheme,
+  );
+  const chunks: string[] = [];
+  let chunk = '';
+  for (const segment of segments) {
+    if (chunk.length + segment.length > MAX_EVENT_CODE_UNIT_COUNT) {
+      chunks.push(chunk);
+      chunk = '';
     }
-    part += codePoint;
+    chunk += segment;
   }
-  return [...parts, part];
+  return [...chunks, chunk].flatMap((eventText) =>
+    createKeystrokeEvents({ keyCode: 0, modifiers: [] }, eventText),
+  );
 }
 
 function createKeyEvent(
@@ -66,7 +69,7 @@ function createKeyEvent(
   const codeUnits = Array.from({ length: text.length }, (_, index) => text.charCodeAt(index));
   return {
     action: { key: { keyCode, isDown, codeUnits } },
-    flags: computeFlags(modifiers),
+    flags: computeFlags(modifiers) | getKeyFlags(keyCode),
     delayAfterMs: 0,
   };
 }

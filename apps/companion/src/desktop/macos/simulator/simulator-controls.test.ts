@@ -120,12 +120,36 @@ describe('Android emulator', () => {
     expect([pastedTexts, fake.clipboard]).toEqual([['你好'], 'earlier']);
   });
 
-  it('refuses to overwrite a clipboard that it could not restore', async () => {
+  it('restores a clipboard that holds no text', async () => {
     const { desktop, fake, windowId } = await openEmulator();
     fake.clipboard = null;
+    await desktop.typeText(windowId, '你好');
+    expect(fake.clipboard).toBeNull();
+  });
+
+  it('restores the clipboard when adb fails', async () => {
+    const { context, desktop, fake, windowId } = await openEmulator();
+    fake.clipboard = 'earlier';
+    context.runProgram = () => Promise.reject(new Error('adb failed'));
+    await expect(desktop.typeText(windowId, '你好')).rejects.toThrow('adb failed');
+    expect(fake.clipboard).toBe('earlier');
+  });
+
+  it('pastes nothing when the emulator cannot be made to read the clipboard', async () => {
+    const { app, desktop, windowId } = await openEmulator();
+    app.server.shouldRefuseRaise = true;
+    await expect(desktop.typeText(windowId, '你好')).rejects.toMatchObject({
+      code: 'FOCUS_FAILED',
+    });
+    expect(app.programCalls).toEqual([]);
+  });
+
+  it("refuses to replace a password manager's clipboard entry", async () => {
+    const { app, desktop, windowId } = await openEmulator();
+    app.handlers.listClipboardTypes = () => ({ types: ['org.nspasteboard.ConcealedType'] });
     await expect(desktop.typeText(windowId, '你好')).rejects.toMatchObject({
       code: 'CLIPBOARD_NOT_TEXT',
     });
-    expect(fake.clipboard).toBeNull();
+    expect(app.listRequests('writeTemporaryClipboard')).toEqual([]);
   });
 });

@@ -6,7 +6,8 @@ import type { MenuNode, SimulatorCommand } from '../../desktop';
 import { DesktopError } from '../../desktop-error';
 import { pollUntil } from '../../poll-until';
 import { clampNumber } from '../../rects';
-import { readClipboard, writeClipboard } from '../host/clipboard';
+import type { WindowInfo } from '../bridge/message-values';
+import { runWithClipboardText } from '../host/clipboard';
 import type { InputDevices } from '../input/input-devices';
 import { readKeystrokes } from '../input/keyboard-layout';
 import type { MacContext } from '../mac-context';
@@ -39,6 +40,7 @@ export class SimulatorControls {
     private readonly context: MacContext,
     private readonly windows: WindowServices,
     private readonly input: InputDevices,
+    private readonly ownProcessId: number,
   ) {}
 
   async sendCommand(snapshot: WindowSnapshot, command: SimulatorCommand): Promise<void> {
@@ -63,7 +65,7 @@ export class SimulatorControls {
     const keystrokes = await readKeystrokes(bridge, 'text');
     const hasKey = (character: string) => /[ -~]/.test(character) && keystrokes.has(character);
     if ([...text].every(hasKey)) return this.input.typeText(text);
-    if (simulator.type === 'android') return this.pasteIntoEmulator(simulator, text);
+    if (simulator.type === 'android') return this.pasteIntoEmulator(window, simulator, text);
 
     const deviceId = await findDeviceId(runProgram, window.title);
     await runProgram(XCRUN_PATH, ['simctl', 'pbcopy', deviceId], text);
@@ -72,18 +74,14 @@ export class SimulatorControls {
     await delay(CLIPBOARD_DELAY_MS);
   }
 
-  /** The emulator shares the Mac's clipboard. Content that could not be put back refuses the text. */
-  private async pasteIntoEmulator(emulator: AndroidEmulator, text: string): Promise<void> {
-    const { bridge } = this.context;
-    const previousText = await readClipboard(bridge);
-    await writeClipboard(bridge, text);
-    try {
+  /** The emulator shares the Mac's clipboard, but Qt reads it only when the app becomes active. */
+  private pasteIntoEmulator(window: WindowInfo, emulator: AndroidEmulator, text: string) {
+    return runWithClipboardText(this.context.bridge, text, async () => {
+      await this.windows.focus.reactivateWindow(window, this.ownProcessId);
       await delay(CLIPBOARD_DELAY_MS);
       await this.runAdb(emulator, ['shell', 'input', 'keyevent', ANDROID_PASTE_KEY]);
       await delay(CLIPBOARD_DELAY_MS);
-    } finally {
-      await writeClipboard(bridge, previousText);
-    }
+    });
   }
 
   private async rotateDevice(

@@ -138,7 +138,7 @@ function hasId(windowId: number): (window: WindowInfo) => boolean {
   return (window) => window.windowId === windowId;
 }
 
-function isContentWindow({ layer, alpha, frame }: WindowInfo): boolean {
+export function isContentWindow({ layer, alpha, frame }: WindowInfo): boolean {
   return (
     layer === NORMAL_WINDOW_LAYER &&
     alpha > 0 &&

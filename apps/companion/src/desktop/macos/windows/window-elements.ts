@@ -7,11 +7,15 @@ import type { WindowInfo } from '../bridge/message-values';
 const FRAME_TOLERANCE_POINTS = 5;
 /** The oldest entry is dropped past it. */
 const MAX_REMEMBERED_WINDOW_COUNT = 64;
+const DIALOG_SUBROLES = ['AXDialog', 'AXSystemDialog', 'AXFloatingWindow'];
+/** A modeless Open or Save panel can have the subrole of a document window. */
+const FILE_PANEL_IDENTIFIERS = ['open-panel', 'save-panel'];
 
 const windowListSchema = z.object({ AXWindows: attributeTypes.elements });
 const windowSchema = z.object({
   AXRole: attributeTypes.string,
   AXSubrole: attributeTypes.string,
+  AXIdentifier: attributeTypes.string,
   AXTitle: attributeTypes.string,
   AXPosition: attributeTypes.point,
   AXSize: attributeTypes.size,
@@ -89,9 +93,13 @@ export function matchWindow(window: WindowInfo, elements: WindowElement[]): Wind
 }
 
 /** A sheet, dialog, panel or popover, as opposed to a document window. */
-export function isAuxiliaryWindow({ AXRole, AXSubrole, AXModal }: WindowElement): boolean {
-  const dialogSubroles = ['AXDialog', 'AXSystemDialog', 'AXFloatingWindow'];
-  return AXRole !== 'AXWindow' || AXModal || dialogSubroles.includes(AXSubrole);
+export function isAuxiliaryWindow(element: WindowElement): boolean {
+  return (
+    element.AXRole !== 'AXWindow' ||
+    element.AXModal ||
+    DIALOG_SUBROLES.includes(element.AXSubrole) ||
+    FILE_PANEL_IDENTIFIERS.includes(element.AXIdentifier)
+  );
 }
 
 function hasFrame({ AXPosition, AXSize }: WindowElement, { frame }: WindowInfo): boolean {

@@ -46,6 +46,17 @@ it('refuses keys while another window of the app keeps the focus', async () => {
   await expect(desktop.focusWindow(editorId)).rejects.toMatchObject(FOCUS_FAILURE);
 });
 
+it.each([{ AXSubrole: 'AXDialog' }, { AXModal: true }, { AXIdentifier: 'open-panel' }])(
+  'leaves the focus in a dialog of the app that has %o',
+  async (attributes) => {
+    const { app, desktop, fake, editorId } = await openTestMac();
+    const dialog = fake.launchEditor({ title: 'Open' });
+    app.accessibility.windowOverrides.set(dialog, attributes);
+    await desktop.focusWindow(editorId);
+    expect(fake.windows[0]).toBe(dialog);
+  },
+);
+
 it('refuses keys when it cannot tell two windows of the app apart', async () => {
   const { app, desktop, fake, editorId } = await openTestMac();
   app.accessibility.hasWindowIds = false;

@@ -60,6 +60,18 @@ export class WindowFocus {
     });
   }
 
+  /** Activates `otherProcessId`, then the window's app again. */
+  async reactivateWindow(window: WindowInfo, otherProcessId: number): Promise<void> {
+    const { bridge } = this.context;
+    await bridge.sendRequest('activateApplication', { processId: otherProcessId });
+    const isInactive = async () =>
+      !(await readApplication(bridge, window.processId, focusSchema))?.AXFrontmost;
+    if (!(await pollUntil(isInactive, RAISE_TIMEOUT_MS))) {
+      throw new DesktopError('FOCUS_FAILED', `Process ${window.processId} stayed active`);
+    }
+    await this.focusWindow(window.windowId);
+  }
+
   async isMinimizedOrHidden(window: WindowInfo): Promise<boolean> {
     const element = await this.elements.findElement(window);
     const application = await readApplication(
