@@ -10,11 +10,12 @@ import {
 } from '@remote-mac/protocol';
 
 import type { DesktopWindow, PointerAction } from '../../../apps/companion/src/desktop/desktop';
+import { uniteRects } from '../../../apps/companion/src/desktop/rects';
 import { ContextMenu } from './context-menu';
 import type { AppIcon } from './drawing/app-icon';
 import type { Context } from './drawing/shapes';
 import { flattenMenus, formatShortcut, type MenuCommand, type MenuEntry } from './menu-command';
-import { containsPoint, createRectAtOrigin, uniteRects } from './rect';
+import { containsPoint, createRectAtOrigin } from './rect';
 
 /** What the desktop offers to the apps that run on it. */
 export interface AppHost {
