@@ -1,7 +1,7 @@
 import type { CancelTimer, Clock, RunningWindow } from '@remote-mac/protocol';
 import { proxy } from 'valtio/vanilla';
 
-export const RELAUNCH_TIMEOUT_MS = 120_000;
+const RELAUNCH_TIMEOUT_MS = 120_000;
 
 /** Recognizes the window that a rebuilt app opens after its streamed window has closed. */
 export class RelaunchWatcher {
