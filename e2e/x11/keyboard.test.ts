@@ -1,5 +1,7 @@
 import { describe, expect } from 'vitest';
 
+import { XConnection } from '../../apps/companion/src/desktop/x11/connection/x-connection';
+import { sendKeyEvent } from '../../apps/companion/src/desktop/x11/input/fake-input';
 import { waitUntil } from '../../dev/fakes/wait-until';
 import { launchEditor } from './support/editors';
 import { launchEventWindow } from './support/event-window';
@@ -9,6 +11,17 @@ import { launchRecordingTerminal } from './support/terminal';
 import { activateWindow, findPopupRect, listHeldInput, runTool } from './support/x-tools';
 
 const SAVE = { t: 'key', key: 's', modifiers: ['control'] };
+
+const KEYCODE = { a: 38, capsLock: 66 };
+
+/** As the desktop's own keyboard does. xdotool would switch the layout around the key. */
+async function pressKeycode(virtualDesktop, keycode) {
+  const connection = await XConnection.open(virtualDesktop.displayName);
+  sendKeyEvent(connection, keycode, 'down');
+  sendKeyEvent(connection, keycode, 'up');
+  await connection.synchronize();
+  connection.close();
+}
 
 const editorTest = test.extend({
   /** Sends messages from the phone to Mousepad, and reads what Mousepad saves. */
@@ -79,10 +92,10 @@ describe('text in an editor', () => {
     'types in the first layout and leaves the second one active',
     async ({ editor, virtualDesktop }) => {
       await runTool(virtualDesktop, 'setxkbmap', 'us,ru', '-option', 'grp:caps_toggle');
-      await runTool(virtualDesktop, 'xdotool', 'key', '66');
+      await pressKeycode(virtualDesktop, KEYCODE.capsLock);
       editor.sendInput({ t: 'text', s: 'abc ' });
       await editor.expectText('abc ');
-      await runTool(virtualDesktop, 'xdotool', 'key', '38');
+      await pressKeycode(virtualDesktop, KEYCODE.a);
       await editor.expectText('abc ф');
     },
   );

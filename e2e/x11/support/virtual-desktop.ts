@@ -108,9 +108,7 @@ export class VirtualDesktop {
       </busconfig>`,
     );
     const args = ['--nofork', '--print-address', `--config-file=${configPath}`];
-    return readFirstLine(
-      this.startProcess('dbus-daemon', args, { stdio: ['ignore', 'pipe', 'ignore'] }),
-    );
+    return readFirstLine(this.startServer('dbus-daemon', args));
   }
 
   async stopXServer(): Promise<void> {
@@ -125,6 +123,13 @@ export class VirtualDesktop {
     await rm(this.homeDirectory, { recursive: true, force: true, maxRetries: 5 });
   }
 
+  /** The kernel ends it if this process dies, and its clients then exit too. */
+  private startServer(command: string, args: string[]): ChildProcess {
+    return this.startProcess('setpriv', ['--pdeathsig', 'TERM', command, ...args], {
+      stdio: ['ignore', 'pipe', 'ignore'],
+    });
+  }
+
   private async startXServer({ width, height }: Size): Promise<void> {
     // With -displayfd, Xvfb takes the first free display number and prints it once it is ready.
     const args = [
@@ -137,7 +142,7 @@ export class VirtualDesktop {
       '0',
       `${width}x${height}x24`,
     ];
-    this.xServer = this.startProcess('Xvfb', args, { stdio: ['ignore', 'pipe', 'ignore'] });
+    this.xServer = this.startServer('Xvfb', args);
     this.displayName = `:${await readFirstLine(this.xServer)}`;
     this.environment.DISPLAY = this.displayName;
   }
@@ -145,9 +150,7 @@ export class VirtualDesktop {
   private async startWindowManager(): Promise<void> {
     // openbox runs the startup command once it handles events.
     const args = ['--sm-disable', '--startup', 'echo ready'];
-    await readFirstLine(
-      this.startProcess('openbox', args, { stdio: ['ignore', 'pipe', 'ignore'] }),
-    );
+    await readFirstLine(this.startServer('openbox', args));
   }
 }
 

@@ -17,6 +17,10 @@ export class Pointer {
 
   constructor(private readonly connection: XConnection) {}
 
+  /**
+   * Does not wait for the server, so that a tap's press and release leave in one write. After a
+   * stall between them, GTK would close the menu that the press opened.
+   */
   async sendAction(action: PointerAction, position: Point): Promise<void> {
     const button = BUTTON[action.button];
     if (action.type === 'down' && action.modifiers.length > 0) {
@@ -33,7 +37,6 @@ export class Pointer {
     } else if (action.type === 'up') {
       this.releaseAll();
     }
-    await this.connection.synchronize();
   }
 
   /** `delta` is in points. */
