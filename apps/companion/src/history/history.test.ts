@@ -54,6 +54,15 @@ it('lists the newest entry first, and none older than 30 days', async () => {
   expect(listAppNames()).toEqual(['Second']);
 });
 
+it('reopens no entry that ended three minutes ago', async () => {
+  const { clock, history, recordSession } = await openHistory();
+  recordSession('Editor');
+  await clock.advanceTime(180_000);
+  history.reopenNewestEntry();
+  recordSession('Terminal');
+  expect(history.listEntries()).toHaveLength(2);
+});
+
 it('keeps only the live entry when it is cleared', async () => {
   const { store, history, recordSession, listAppNames } = await openHistory();
   recordSession('Finished');

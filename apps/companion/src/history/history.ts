@@ -9,6 +9,8 @@ import type { DeviceIdentity } from '../trust/paired-devices';
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 /** The live entry's end is saved this often, so that a crash leaves a complete entry. */
 const CHECKPOINT_INTERVAL_MS = 60_000;
+/** Covers the choice of another window, and the phone's two-minute wait for a relaunch. */
+const REOPEN_TIMEOUT_MS = 3 * 60_000;
 
 const storedEntrySchema = z.object({
   deviceId: z.string(),
@@ -55,11 +57,16 @@ export class History {
       endedAt: now,
       appNames: [appName],
     };
-    const cancelCheckpoints = startInterval(this.clock, CHECKPOINT_INTERVAL_MS, () =>
-      this.updateLiveEntry({}),
-    );
-    this.live = { entry, cancelCheckpoints };
+    this.openEntry(entry);
     this.record.setValueInBackground([...this.record.value, entry]);
+  }
+
+  /** Makes the newest entry live again, if it ended less than `REOPEN_TIMEOUT_MS` ago. */
+  reopenNewestEntry(): void {
+    const entry = this.record.value.at(-1);
+    if (this.live || !entry) return;
+    const elapsedMs = this.clock.getEpochMs() - Date.parse(entry.endedAt);
+    if (elapsedMs < REOPEN_TIMEOUT_MS) this.openEntry(entry);
   }
 
   closeLiveEntry(): void {
@@ -79,6 +86,13 @@ export class History {
     if (entries.length === this.record.value.length) return;
     this.revision += 1;
     this.record.setValueInBackground(entries);
+  }
+
+  private openEntry(entry: StoredHistoryEntry): void {
+    const cancelCheckpoints = startInterval(this.clock, CHECKPOINT_INTERVAL_MS, () =>
+      this.updateLiveEntry({}),
+    );
+    this.live = { entry, cancelCheckpoints };
   }
 
   private listRetainedEntries(): StoredHistoryEntry[] {

@@ -81,6 +81,26 @@ describe('start and end', () => {
     ]);
   });
 
+  it('continues the history entry when the phone ends its session to choose another window', async () => {
+    const { host, phone, desktop, sessionId } = await startStreamingHost();
+    phone.sendMessage({ t: 'session.end', sessionId });
+    await host.startSession(phone, { window: desktop.terminal });
+
+    expect(host.companion.listHistory()).toMatchObject([
+      { appNames: ['Editor', 'Terminal'], endedAt: null },
+    ]);
+  });
+
+  it("does not continue another device's history entry", async () => {
+    const { host, phone, tablet } = await startWithSecondPhone();
+    host.companion.endSession();
+    await host.startSession(tablet);
+    await host.startSession(phone);
+
+    const deviceNames = host.companion.listHistory().map(({ deviceName }) => deviceName);
+    expect(deviceNames).toEqual(['Work phone', 'Kitchen iPad', 'Work phone']);
+  });
+
   it('leaves no timer or capture behind when the companion closes', async () => {
     const { host, phone, desktop } = await startStreamingHost();
     await host.close();

@@ -35,6 +35,8 @@ export class SessionManager {
   /** A start waits for the desktop, and later lifecycle messages must not overtake it. */
   private readonly lifecycleQueue = new PQueue({ concurrency: 1 });
   private session: Session | null = null;
+  /** The connection that held the newest history entry when it was closed. */
+  private previousOwner: PhoneConnection | null = null;
   /** Repeated to a phone that was disconnected when its session ended. */
   private lastEndMessage: Extract<HostMessage, { t: 'session.ended' }> | null = null;
 
@@ -104,6 +106,7 @@ export class SessionManager {
   /** `reason` is null when the phone ended the session and needs no message. */
   endSession(reason: SessionEndReason | null): void {
     if (!this.session) return;
+    this.previousOwner = this.session.connection;
     this.closeSession(reason);
     this.history.closeLiveEntry();
     void this.resources.resizer.setTarget(null);
@@ -159,6 +162,8 @@ export class SessionManager {
     const window = windows.find((candidate) => candidate.windowId === windowId);
     if (!window) throw new RefusalError('WINDOW_NOT_FOUND');
 
+    // A phone ends its session before it shows the window list, and when the app is relaunched.
+    if (connection === this.previousOwner) this.history.reopenNewestEntry();
     this.closePreviousSession(connection, isUserSelection);
     const session: Session = new Session({
       resources: this.resources,
