@@ -28,7 +28,7 @@ export function StorageErrorScreen({ reason, onRetry }: Props) {
   async function resetStorage() {
     const isConfirmed = await services.confirmAction({
       title: 'Reset Remote Mac?',
-      message: 'This deletes this phone’s key, its paired desktops and its settings.',
+      message: 'This deletes this phone’s key and its paired desktops.',
       confirmLabel: 'Reset',
       isDestructive: true,
     });

@@ -11,6 +11,7 @@ import { Notice } from '../../ui/notice';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
+import { useKeepAwake } from '../../use-keep-awake';
 import { useHost } from '../hosts/use-host';
 import { CELL_PADDING } from './grid';
 import { WindowIcon } from './window-images';
@@ -28,6 +29,8 @@ export function ContinueRow({ controller, isSearching, isResumeRequested }: Prop
   const { lastWindow, resumableWindow } = useLastWindow(controller);
   const waitTitle = awaitedAppName === null ? undefined : `Waiting for ${awaitedAppName} to reopen`;
   useAnnouncement(waitTitle);
+  // A build can outlast the phone's auto-lock, which would close the connection.
+  useKeepAwake(awaitedAppName !== null);
 
   if (waitTitle) {
     return (

@@ -270,6 +270,24 @@ describe('after a session', () => {
     expect(screen.getByText('Waiting for Editor to reopen')).toBeOnTheScreen();
   });
 
+  it('the phone stays awake until the wait ends', async () => {
+    const phone = await closeStreamedWindow();
+    expect(phone.services.isKeptAwake).toBe(true);
+
+    await phone.pressControl('Cancel');
+
+    expect(phone.services.isKeptAwake).toBe(false);
+  });
+
+  it('the phone stays awake in the relaunched app', async () => {
+    const phone = await closeStreamedWindow();
+
+    await setWindows(phone, [TERMINAL, { ...EDITOR, windowId: 50 }]);
+    await phone.layOutSession();
+
+    expect(phone.services.isKeptAwake).toBe(true);
+  });
+
   it('the relaunched app opens by itself', async () => {
     const phone = await closeStreamedWindow();
 

@@ -1,6 +1,6 @@
 import type { HostController, Session } from '@remote-mac/client';
 import type { Size } from '@remote-mac/protocol';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { useSnapshot } from 'valtio';
 
 import { useServices } from '../../contexts';
 import { useColors } from '../../ui/theme';
+import { useKeepAwake } from '../../use-keep-awake';
 import { ClipboardSheet } from '../clipboard/clipboard-sheet';
 import { MenuPalette } from '../menu-palette/menu-palette';
 import { ControlDock } from './controls/control-dock';
@@ -16,6 +17,7 @@ import { HiddenField } from './keyboard/hidden-field';
 import { useInputComposer } from './keyboard/use-input-composer';
 import type { SessionNavigation } from './session-navigation';
 import { StatusOverlay } from './status/status-overlay';
+import { useBackButton } from './use-back-button';
 import { usePanel } from './use-panel';
 import { WindowStage } from './view/window-stage';
 
@@ -38,12 +40,19 @@ export function SessionContent({ controller, session, onExit, onDisconnect, onPa
   const keyboardHeight =
     panel === 'keyboard' ? Math.max(0, systemKeyboardHeight - insets.bottom) : null;
 
-  const hasEnded = status.type === 'ended';
-  useEffect(() => {
-    if (hasEnded) return;
-    services.setKeepAwake(true);
-    return () => services.setKeepAwake(false);
-  }, [services, hasEnded]);
+  useKeepAwake(status.type !== 'ended');
+  useBackButton(isStreaming, panel === null ? confirmExit : closePanel);
+
+  /** With gesture navigation, a drag that starts at the screen's edge is also Back. */
+  async function confirmExit() {
+    const isConfirmed = await services.confirmAction({
+      title: `Leave ${window.appName}?`,
+      message: 'It keeps running on the desktop.',
+      confirmLabel: 'Leave',
+      isDestructive: false,
+    });
+    if (isConfirmed) onExit();
+  }
 
   function measureViewport({ nativeEvent }: LayoutChangeEvent) {
     const { width, height } = nativeEvent.layout;

@@ -1,5 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useCallback, useState } from 'react';
 
 import { useClient } from '../../contexts';
 
@@ -21,15 +20,6 @@ export function usePanel(isStreaming: boolean, isSimulator: boolean) {
     // After a failed write, the guide only appears once more.
     settings.updateSettings({ hasSeenGestureGuide: true }).catch(() => undefined);
   }, [panel, settings]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android' || panel === null) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closePanel();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [panel, closePanel]);
 
   return { panel, setPanel, closePanel };
 }

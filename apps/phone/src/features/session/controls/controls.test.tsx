@@ -105,6 +105,21 @@ describe('layout menu', () => {
   });
 });
 
+// Only Android has a Back button.
+if (Platform.OS === 'android') {
+  it.each([
+    [false, 0],
+    [true, 1],
+  ])('asks before Back leaves a live window: answer %s', async (shouldConfirm, exitCount) => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const { services, applyChange, onExit } = await renderSession();
+    services.shouldConfirm = shouldConfirm;
+    await applyChange(() => expect(addListener.mock.lastCall[1]()).toBe(true));
+    expect(services.confirmationRequests).toMatchObject([{ title: 'Leave Editor?' }]);
+    expect(onExit).toHaveBeenCalledTimes(exitCount);
+  });
+}
+
 it('shows the gesture guide in the first session only', async () => {
   const { client, pressControl } = await renderSession({
     settings: { hasSeenGestureGuide: false },
