@@ -21,6 +21,8 @@ export class HostController {
   readonly relaunch: RelaunchWatcher;
   private readonly connection: ReconnectingConnection;
   private readonly subscriptions: Unsubscribe[];
+  /** The session that the host is running. It outlives its `Session` when a window switch fails. */
+  private hostSessionId: string | null = null;
   private isInBackground = false;
   private isHostAvailable = false;
 
@@ -52,12 +54,13 @@ export class HostController {
     if (!lastWindow) return null;
     const appWindows =
       this.windows.state.items?.filter(({ bundleId }) => bundleId === lastWindow.bundleId) ?? [];
-    return (
-      appWindows.find(({ windowId }) => windowId === lastWindow.windowId) ?? appWindows[0] ?? null
-    );
+    const sameWindow = appWindows.find(({ windowId }) => windowId === lastWindow.windowId);
+    // An empty `bundleId` does not identify an app.
+    const otherWindow = lastWindow.bundleId === '' ? undefined : appWindows[0];
+    return sameWindow ?? otherWindow ?? null;
   }
 
-  /** Streams the window that the user chose, in place of the current one. */
+  /** Streams the window that the user chose, replacing the current session. */
   startSession(window: RunningWindow): Session {
     if (this.state.connection.type === 'failed') this.retryConnection();
     return this.replaceSession(window, true);
@@ -95,9 +98,9 @@ export class HostController {
       view: this.getInitialView(window),
       shouldResizeWindow: this.context.settings.state.shouldResizeWindow,
       isUserSelection,
-      isReplaced: () => this.sessionState.session !== null && this.sessionState.session !== session,
       onEnd: (reason) => {
         this.saveLastWindow(session);
+        this.releaseUnusedHostSession();
         if (reason === 'windowClosed') this.relaunch.startWait();
       },
     });
@@ -107,6 +110,15 @@ export class HostController {
     this.relaunch.trackWindow(window);
     this.windows.dismissLaunchedWindow();
     return session;
+  }
+
+  /** A switch sends no `session.end`, because the next `session.start` replaces the host's session. */
+  private releaseUnusedHostSession(): void {
+    const { session } = this.sessionState;
+    const isInUse = session !== null && session.state.status.type !== 'ended';
+    if (isInUse || this.hostSessionId === null) return;
+    this.connection.sendMessage({ t: 'session.end', sessionId: this.hostSessionId });
+    this.hostSessionId = null;
   }
 
   private getInitialView({ bundleId }: RunningWindow): View {
@@ -155,7 +167,13 @@ export class HostController {
       this.images.retainWindows(message.items);
       this.relaunch.updateWindows(message.items);
       this.reopenRelaunchedWindow();
+    } else if (message.t === 'session.started') {
+      this.hostSessionId = message.sessionId;
+      this.releaseUnusedHostSession();
     } else {
+      if (message.t === 'session.ended' && message.sessionId === this.hostSessionId) {
+        this.hostSessionId = null;
+      }
       this.sessionState.session?.handleMessage(message);
     }
   }

@@ -1,6 +1,6 @@
 import type { Display, Orientation, Size } from '@remote-mac/protocol';
 
-import { computeScale } from '../layout/compute-scale';
+import { clampNumber, computeScale } from '../layout';
 import type { SessionState, VideoSink } from './session-state';
 
 const MIN_PIXELS_PER_POINT = 0.05;
@@ -28,10 +28,7 @@ export function computeDisplay(
       width: Math.max(1, viewportSize.width),
       height: Math.max(1, viewportSize.height),
     },
-    pixelsPerPoint: Math.min(
-      Math.max(scale * pixelRatio, MIN_PIXELS_PER_POINT),
-      MAX_PIXELS_PER_POINT,
-    ),
+    pixelsPerPoint: clampNumber(scale * pixelRatio, MIN_PIXELS_PER_POINT, MAX_PIXELS_PER_POINT),
     decoderLimits: sink.limits,
     shouldResizeWindow,
   };

@@ -79,6 +79,40 @@ describe('start and end', () => {
     expect(setup.host.listMessages('session.end')).toEqual([]);
   });
 
+  it("ends the previous window's session on the host when a switch fails", async () => {
+    const setup = await createStreamingClient();
+    setup.host.replies.set('session.start', { t: 'error', code: 'WINDOW_NOT_FOUND' });
+    await startScriptedSession(setup, createRunningWindow({ windowId: 42 }));
+    expect(setup.host.listMessages('session.end')).toMatchObject([{ sessionId: 'session-1' }]);
+  });
+
+  it("ends the previous window's session on the host when the user leaves mid-switch", async () => {
+    const { controller, host, clock } = await createStreamingClient();
+    controller.startSession(createRunningWindow({ windowId: 42 }));
+    controller.endSession();
+    await clock.advanceTime(0);
+    expect(host.listMessages('session.end')).toMatchObject([{ sessionId: 'session-1' }]);
+  });
+
+  it('ends a session that the host starts after the request timed out', async () => {
+    const setup = await createConnectedClient();
+    setup.host.replies.set('session.start', null);
+    await startScriptedSession(setup, createRunningWindow());
+    await setup.clock.advanceTime(30_000);
+    setup.host.sendMessage({ t: 'session.started', sessionId: 'late' });
+    await setup.clock.advanceTime(0);
+    expect(setup.host.listMessages('session.end')).toMatchObject([{ sessionId: 'late' }]);
+  });
+
+  it('leaves no timer when it is closed before repeating a blocked start', async () => {
+    const setup = await createConnectedClient();
+    setup.host.replies.set('session.start', { t: 'error', code: 'HOST_LOCKED' });
+    await startScriptedSession(setup, createRunningWindow());
+    setup.controller.close();
+    await setup.clock.advanceTime(0);
+    expect(setup.clock.pendingTimerCount).toBe(0);
+  });
+
   it('reports its start and duration to diagnostics', async () => {
     const { controller, clock, services } = await createStreamingClient();
     await clock.advanceTime(12_000);

@@ -26,8 +26,6 @@ export interface SessionStreamOptions {
   isUserSelection: boolean;
   /** Null until the phone has a video area. */
   getDisplay(): Display | null;
-  /** Whether a newer session has taken this one's place on the host. */
-  isReplaced(): boolean;
   /** A start or resume request is about to be sent. */
   onOpening(): void;
   onStatusChange(status: SessionStatus): void;
@@ -47,6 +45,7 @@ export class SessionStream {
   private phase: 'detached' | 'opening' | 'open' = 'detached';
   private sessionId: string | null = null;
   private lastOpenAttempt: Promise<void> = Promise.resolve();
+  private cancelReopenTimer: CancelTimer | null = null;
   private hasRequestedStart = false;
   private hasKeyframe = false;
   private pause: { deadlineEpochMs: number; cancelTimer: CancelTimer } | null = null;
@@ -121,14 +120,8 @@ export class SessionStream {
     this.end =
       deviceName === undefined ? { type: 'ended', reason } : { type: 'ended', reason, deviceName };
     this.pause?.cancelTimer();
-    if (reason === 'endedByUser') void this.releaseHostSession();
+    this.cancelReopenTimer?.();
     this.reportStatus();
-  }
-
-  private async releaseHostSession(): Promise<void> {
-    if (this.phase === 'opening') await this.lastOpenAttempt;
-    if (this.sessionId === null || this.options.isReplaced()) return;
-    this.options.channel.sendMessage({ t: 'session.end', sessionId: this.sessionId });
   }
 
   private async openStream(display: Display): Promise<void> {
@@ -150,12 +143,19 @@ export class SessionStream {
       this.phase = 'detached';
       const isTemporary =
         error.code === 'DISCONNECTED' || hostBlockerSchema.safeParse(error.code).success;
-      // The condition may have cleared already, in which case no further change is reported.
-      if (isTemporary)
-        this.options.clock.startTimer(REOPEN_DELAY_MS, () => this.synchronizeWithHost());
+      if (isTemporary) this.scheduleReopen();
       else this.endStream(END_REASONS[error.code] ?? 'captureFailed');
     }
     this.reportStatus();
+  }
+
+  /** The condition may have cleared already, in which case no further change is reported. */
+  private scheduleReopen(): void {
+    if (this.end) return;
+    this.cancelReopenTimer?.();
+    this.cancelReopenTimer = this.options.clock.startTimer(REOPEN_DELAY_MS, () =>
+      this.synchronizeWithHost(),
+    );
   }
 
   private reportStatus(): void {

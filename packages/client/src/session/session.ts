@@ -2,7 +2,6 @@ import type {
   Display,
   HostMessage,
   InputMessage,
-  MenuItem,
   Orientation,
   RunningWindow,
   Size,
@@ -13,6 +12,7 @@ import { proxy } from 'valtio/vanilla';
 import type { ClientServices, Unsubscribe } from '../client-services';
 import type { HostChannel } from '../connection/reconnecting-connection';
 import type { View } from '../hosts/host';
+import type { MenuListing } from '../menus';
 import { computeDisplay, getOrientation, type PhoneDisplay } from './compute-display';
 import { InputSender } from './input-sender';
 import { isSameJson } from './is-same-json';
@@ -27,7 +27,6 @@ export interface SessionOptions {
   view: View;
   shouldResizeWindow: boolean;
   isUserSelection: boolean;
-  isReplaced(): boolean;
   onEnd(reason: SessionEnd): void;
 }
 
@@ -61,7 +60,6 @@ export class Session {
       hostCondition: options.hostCondition,
       windowId: window.windowId,
       isUserSelection: options.isUserSelection,
-      isReplaced: options.isReplaced,
       getDisplay: () => this.getDisplay(),
       onOpening: () => {
         this.sentDisplay = this.getDisplay();
@@ -112,7 +110,7 @@ export class Session {
     this.input.sendInput(message.t === 'input' ? { geometryGeneration, ...message } : message);
   }
 
-  async listMenuItems(): Promise<{ items: MenuItem[]; isTruncated: boolean }> {
+  async listMenuItems(): Promise<MenuListing> {
     const { items, isTruncated } = await this.options.channel.sendRequest({ t: 'menu.list' });
     return { items, isTruncated };
   }

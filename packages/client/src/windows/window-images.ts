@@ -70,7 +70,7 @@ export class WindowImages {
     if (this.requests.has(key)) return;
     this.requests.set(key, request);
     this.queue.push(request);
-    const droppedRequest = this.queue.length > MAX_QUEUED_IMAGE_COUNT && this.queue.shift();
+    const droppedRequest = this.queue.length > MAX_QUEUED_IMAGE_COUNT ? this.queue.shift() : null;
     if (droppedRequest) this.requests.delete(getRequestKey(droppedRequest));
     void this.drainQueue();
   }

@@ -96,6 +96,20 @@ describe('relaunch', () => {
   });
 });
 
+describe('resume', () => {
+  it('offers another window of the same app', async () => {
+    const setup = await createStreamingClient();
+    await pushWindows(setup, [otherApp, relaunchedEditor]);
+    expect(setup.controller.findResumableWindow()?.windowId).toBe(50);
+  });
+
+  it('does not take two windows without a bundle id for the same app', async () => {
+    const setup = await createStreamingClient({ ...editor, bundleId: '' });
+    await pushWindows(setup, [{ ...otherApp, bundleId: '' }]);
+    expect(setup.controller.findResumableWindow()).toBeNull();
+  });
+});
+
 describe('launched apps', () => {
   it('announces a new app without switching to it', async () => {
     const setup = await createStreamingClient();
