@@ -12,7 +12,7 @@ import {
 import type { ClientContext } from '../client-context';
 import type { HostSocket, SocketCloseReason } from '../client-services';
 
-/** The head start of each address over the next (RFC 8305's connection attempt delay). */
+/** The delay between dialling one address and the next (RFC 8305's connection attempt delay). */
 const ATTEMPT_DELAY_MS = 150;
 const MAX_RESOLVED_ADDRESS_COUNT = 3;
 
@@ -52,7 +52,7 @@ export class AddressRace {
   private pendingResolutionCount = 0;
   private winningSocket: HostSocket | null = null;
   private isFinished = false;
-  private cancelTimer: CancelTimer;
+  private cancelTimer: CancelTimer | null = null;
 
   constructor(
     private readonly context: ClientContext,
@@ -60,7 +60,6 @@ export class AddressRace {
     private readonly listener: RaceListener,
   ) {
     this.undialledAddresses = [...new Set(target.addresses)];
-    this.cancelTimer = () => undefined;
     // Deferred, so that the listener is never called from the constructor.
     void Promise.resolve().then(() => this.dialNextAddress());
   }
@@ -68,7 +67,7 @@ export class AddressRace {
   /** Closes every socket but the winner's. No `onWinner` or `onFailure` call follows. */
   stop(): void {
     this.isFinished = true;
-    this.cancelTimer();
+    this.cancelTimer?.();
     for (const socket of this.competingSockets) socket.close();
     this.competingSockets.clear();
   }
@@ -78,7 +77,7 @@ export class AddressRace {
     const address = this.undialledAddresses.shift();
     if (address !== undefined) {
       const { clock } = this.context.services;
-      this.cancelTimer();
+      this.cancelTimer?.();
       this.cancelTimer =
         this.undialledAddresses.length > 0
           ? clock.startTimer(ATTEMPT_DELAY_MS, () => this.dialNextAddress())
@@ -101,11 +100,8 @@ export class AddressRace {
     const results = await this.context.services.network.resolveName(name).catch(() => []);
     this.pendingResolutionCount -= 1;
     if (this.isFinished) return;
-    for (const ipAddress of results
-      .filter(isPrivateIpAddress)
-      .slice(0, MAX_RESOLVED_ADDRESS_COUNT)) {
-      this.dialIpAddress(ipAddress, name);
-    }
+    const ipAddresses = results.filter(isPrivateIpAddress).slice(0, MAX_RESOLVED_ADDRESS_COUNT);
+    for (const ipAddress of ipAddresses) this.dialIpAddress(ipAddress, name);
     this.continueIfIdle();
   }
 

@@ -77,6 +77,20 @@ describe('address race', () => {
     expect(setup.client.hosts.getHost('host-1').addresses).toEqual([LAN_ADDRESS, VPN_ADDRESS]);
   });
 
+  it('stops dialling a custom address that the user removed', async () => {
+    const setup = await createPairedClient();
+    setup.network.endpoints.delete(LAN_ADDRESS);
+    setup.network.endpoints.set(VPN_ADDRESS, setup.host);
+    await setup.client.hosts.addCustomAddress('host-1', VPN_ADDRESS);
+    await setup.client.probeHosts();
+    await setup.client.hosts.removeCustomAddress('host-1', VPN_ADDRESS);
+    setup.network.dialledAddresses.length = 0;
+
+    await setup.client.probeHosts();
+
+    expect(setup.network.dialledAddresses).toEqual([LAN_ADDRESS]);
+  });
+
   it('reports a silent host as unreachable after 5 s', async () => {
     const setup = await createPairedClient();
     setup.network.endpoints.set(LAN_ADDRESS, 'silent');

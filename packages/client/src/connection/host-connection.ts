@@ -16,7 +16,7 @@ import {
 
 import type { ClientContext } from '../client-context';
 import { AddressRace, type HostTarget, type RaceFailure, type RaceWinner } from './address-race';
-import { PendingRequests, type ReplyTo, type Request } from './pending-requests';
+import { PendingRequests, type ReplyTo, type HostRequest } from './pending-requests';
 import { RequestError } from './request-error';
 
 /** Lets an approval given in the host's last second arrive. */
@@ -75,7 +75,7 @@ export class HostConnection {
     );
   }
 
-  async sendRequest<Sent extends Request>(request: Sent): Promise<ReplyTo<Sent>> {
+  async sendRequest<Sent extends HostRequest>(request: Sent): Promise<ReplyTo<Sent>> {
     if (this.phase.type !== 'ready') throw new RequestError('DISCONNECTED');
     return this.requests.sendRequest(request);
   }

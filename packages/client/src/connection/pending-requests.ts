@@ -17,8 +17,8 @@ const REPLY_TYPES = {
   'device.revoke': 'ok',
 } as const;
 
-export type Request = Extract<PhoneMessage, { t: keyof typeof REPLY_TYPES }>;
-export type ReplyTo<Sent extends Request> = Extract<
+export type HostRequest = Extract<PhoneMessage, { t: keyof typeof REPLY_TYPES }>;
+export type ReplyTo<Sent extends HostRequest> = Extract<
   HostMessage,
   { t: (typeof REPLY_TYPES)[Sent['t']] }
 >;
@@ -39,7 +39,7 @@ export class PendingRequests {
   ) {}
 
   /** Rejects with `RequestError`. */
-  async sendRequest<Sent extends Request>(request: Sent): Promise<ReplyTo<Sent>> {
+  async sendRequest<Sent extends HostRequest>(request: Sent): Promise<ReplyTo<Sent>> {
     this.lastRequestId += 1;
     const requestId = this.lastRequestId;
     const outcome = await new Promise<HostMessage | RequestError>((settle) => {
@@ -75,7 +75,7 @@ export class PendingRequests {
   }
 }
 
-function isReplyTo<Sent extends Request>(
+function isReplyTo<Sent extends HostRequest>(
   request: Sent,
   message: HostMessage,
 ): message is ReplyTo<Sent> {

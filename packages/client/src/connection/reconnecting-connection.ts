@@ -4,7 +4,7 @@ import type { ClientContext } from '../client-context';
 import type { ConnectionFailure, ConnectionStatus } from './connection-state';
 import type { HostConnection } from './host-connection';
 import { openPairedConnection } from './paired-connection';
-import type { ReplyTo, Request } from './pending-requests';
+import type { ReplyTo, HostRequest } from './pending-requests';
 import { RequestError } from './request-error';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000];
@@ -16,7 +16,7 @@ export interface HostChannel {
   /** Drops `message` while disconnected. */
   sendMessage(message: PhoneMessage): void;
   /** Rejects with `RequestError`. */
-  sendRequest<Sent extends Request>(request: Sent): Promise<ReplyTo<Sent>>;
+  sendRequest<Sent extends HostRequest>(request: Sent): Promise<ReplyTo<Sent>>;
 }
 
 interface ReconnectingListener {
@@ -64,7 +64,7 @@ export class ReconnectingConnection implements HostChannel {
     this.connection?.sendMessage(message);
   }
 
-  async sendRequest<Sent extends Request>(request: Sent): Promise<ReplyTo<Sent>> {
+  async sendRequest<Sent extends HostRequest>(request: Sent): Promise<ReplyTo<Sent>> {
     if (!this.connection) throw new RequestError('DISCONNECTED');
     return this.connection.sendRequest(request);
   }

@@ -99,12 +99,17 @@ export class HostStore {
   }
 
   removeCustomAddress(hostId: string, address: string): Promise<void> {
-    return this.editHost(hostId, (host) => ({
-      customAddresses: host.customAddresses.filter((candidate) => candidate !== address),
-    }));
+    return this.editHost(hostId, (host) => {
+      const customAddresses = host.customAddresses.filter((candidate) => candidate !== address);
+      // `lastAddress` is dialled first, so it would keep the removed address in use.
+      const [reportedAddress] = host.addresses;
+      return host.lastAddress === address && reportedAddress !== undefined
+        ? { customAddresses, lastAddress: reportedAddress }
+        : { customAddresses };
+    });
   }
 
-  /** Applies what a connection found out. It is found out again, so a failed save loses nothing. */
+  /** Applies `patch` at once. The next connection observes it again, so a failed save loses nothing. */
   recordObservation(hostId: string, patch: Partial<Host>): void {
     const host = this.findHost(hostId);
     if (!host) return;

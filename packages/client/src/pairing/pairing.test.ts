@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import {
   createPairedClient,
@@ -61,6 +61,17 @@ it('ignores an approval that arrives after cancelling', async () => {
   host.sendAuthentication('accepted');
   await clock.advanceTime(0);
   expect(client.hosts.state.hosts).toEqual([]);
+});
+
+it('keeps scanning when it is cancelled while the host is being saved', async () => {
+  const setup = await createUnpairedClient();
+  const pairing = setup.client.createPairing();
+  vi.spyOn(setup.services.secureStorage, 'setItem').mockImplementationOnce(async () =>
+    pairing.reset(),
+  );
+  pairing.submitCode(setup.host.createCode());
+  await setup.clock.advanceTime(0);
+  expect(pairing.state.step).toEqual({ type: 'scanning' });
 });
 
 it('ignores repeated scans of one code', async () => {

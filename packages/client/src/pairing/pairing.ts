@@ -60,6 +60,7 @@ export class Pairing {
   /** Cancels whatever is in progress, and returns to scanning. */
   reset(): void {
     this.connection?.close();
+    this.connection = null;
     this.cancelRetry?.();
     this.unconfirmedOffer = null;
     this.state.step = { type: 'scanning' };
@@ -130,12 +131,15 @@ export class Pairing {
   }
 
   private async saveHost(host: Host): Promise<void> {
+    // A `reset` during the save keeps the approved host, but the step is no longer this attempt's.
+    const { connection } = this;
     try {
       await this.context.hosts.saveHost(host);
+      if (this.connection !== connection) return;
       this.state.step = { type: 'paired', hostId: host.id, nickname: host.nickname };
     } catch (error) {
       if (!(error instanceof StorageError)) throw error;
-      this.failPairing('saveFailed');
+      if (this.connection === connection) this.failPairing('saveFailed');
     }
   }
 
