@@ -17,6 +17,16 @@ export function getErrorCode(error: unknown): ErrorCode {
   return error instanceof RefusalError || error instanceof DesktopError ? error.code : 'INTERNAL';
 }
 
+/** The code of one of Node's system errors, such as `ECONNREFUSED`. */
+export function getSystemErrorCode(error: unknown): unknown {
+  return error instanceof Error && 'code' in error ? error.code : undefined;
+}
+
+/** For a message shown to the owner. A log entry goes through `logFailure` instead. */
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
 /** Omits the message of an error from other code, because it may quote a title or typed text. */
 export function logFailure(logger: Logger, operation: string, error: unknown): void {
   if (error instanceof RefusalError) return;
@@ -39,8 +49,7 @@ export function runInBackground(logger: Logger, operation: string, task: Promise
 
 function describeForeignError(error: Error): object {
   const { name, message, stack = '' } = error;
-  // Node's system errors have one, such as ECONNREFUSED.
-  const code = 'code' in error ? error.code : undefined;
+  const code = getSystemErrorCode(error);
   // The stack starts with the message, which can span lines.
   const frames = stack
     .split('\n')

@@ -4,6 +4,7 @@ import type { WebSocket } from 'ws';
 import { z } from 'zod';
 
 import type { Companion } from '../companion';
+import { logFailure } from '../errors';
 import { StorageError } from '../storage/storage-error';
 import { adminCommandSchema, runAdminCommand } from './admin-command';
 import type { HistorySlice } from './history-slice';
@@ -60,7 +61,7 @@ export function addAdminRoutes(
       await runAdminCommand(companion, command);
       return await reply.code(204).send();
     } catch (commandError) {
-      logger.error({ err: commandError, command: command.type }, 'Admin command failed');
+      logFailure(logger, `Admin command ${command.type}`, commandError);
       const message =
         commandError instanceof StorageError
           ? commandError.message

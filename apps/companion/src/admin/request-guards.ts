@@ -1,7 +1,7 @@
-import { timingSafeEqual } from 'node:crypto';
-
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+
+import { isSameSecret } from '../is-same-secret';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 
@@ -43,10 +43,9 @@ export async function requireOwnOrigin(request: FastifyRequest, reply: FastifyRe
 
 /** The token is a query parameter because a browser's WebSocket cannot set a header. */
 export function createTokenGuard(expectedToken: string) {
-  const expectedBytes = Buffer.from(expectedToken);
   return async (request: FastifyRequest, reply: FastifyReply) => {
-    const bytes = Buffer.from(tokenQuerySchema.safeParse(request.query).data?.token ?? '');
-    if (bytes.length !== expectedBytes.length || !timingSafeEqual(bytes, expectedBytes)) {
+    const token = tokenQuerySchema.safeParse(request.query).data?.token ?? '';
+    if (!isSameSecret(token, expectedToken)) {
       await reply.code(401).send({ message: 'The token is missing or from an earlier launch' });
     }
   };

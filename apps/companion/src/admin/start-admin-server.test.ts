@@ -5,7 +5,7 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
 import { pino } from 'pino';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
 import { startTestCompanion } from '../../../../dev/fakes/companion/start-test-companion';
@@ -24,7 +24,7 @@ async function startServer() {
     companion,
     uiDirectory,
     port: 0,
-    logger: pino({ level: 'silent' }),
+    logger: pino({}, { write: (line) => host.logLines.push(line) }),
   });
   onTestFinished(async () => {
     await server.close();
@@ -135,6 +135,14 @@ describe('access', () => {
     });
     expect(response).toMatchObject({ status: 400, body: expect.stringContaining('publicKey') });
   });
+});
+
+it('logs a failed command without the message of a foreign error', async () => {
+  const { companion, sendRequest, tokenQuery, logLines } = await startServer();
+  vi.spyOn(companion, 'updateSettings').mockRejectedValue(new TypeError('Salary review'));
+  await sendRequest(`/api/commands?${tokenQuery}`, { body: KEEP_AWAKE_COMMAND });
+  expect(logLines.join()).toContain('Admin command setKeepAwake failed');
+  expect(logLines.join()).not.toContain('Salary review');
 });
 
 it('pushes each change of state', async () => {

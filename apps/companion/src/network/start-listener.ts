@@ -12,6 +12,7 @@ import { WebSocketServer } from 'ws';
 import type { Context } from '../context';
 import { logFailure } from '../errors';
 import { acceptHandshake, type IdentifiedPeer } from './accept-handshake';
+import { getBoundPort } from './get-bound-port';
 import { PeerSocket } from './peer-socket';
 import { PendingHandshakes } from './pending-handshakes';
 
@@ -76,13 +77,9 @@ export async function startListener(options: ListenerOptions): Promise<Listener>
 
   await once(server.listen({ host: options.host, port: options.port }), 'listening');
   server.on('error', (error) => logFailure(logger, 'Accepting a connection', error));
-  const boundAddress = server.address();
-  if (boundAddress === null || typeof boundAddress === 'string') {
-    throw new Error('The listener is not bound to a TCP port');
-  }
 
   return {
-    port: boundAddress.port,
+    port: getBoundPort(server),
     async close() {
       server.close();
       for (const tcpSocket of tcpSockets) tcpSocket.destroy();

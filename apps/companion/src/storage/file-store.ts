@@ -1,6 +1,7 @@
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { getSystemErrorCode } from '../errors';
 import type { KeyValueStore } from './key-value-store';
 
 /** One JSON file for each entry, readable by the user only. */
@@ -15,7 +16,7 @@ export class FileStore implements KeyValueStore {
     try {
       return await readFile(this.getFilePath(name), 'utf8');
     } catch (error) {
-      if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return null;
+      if (getSystemErrorCode(error) === 'ENOENT') return null;
       throw error;
     }
   }

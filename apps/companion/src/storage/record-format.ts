@@ -1,6 +1,7 @@
 // Every entry is the JSON object `{ "version": 1, "value": ... }`.
 import { z } from 'zod';
 
+import { getErrorMessage } from '../errors';
 import type { KeyValueStore } from './key-value-store';
 import { StorageError } from './storage-error';
 
@@ -19,7 +20,7 @@ export async function readRecord<Value>(
 ): Promise<Value | null> {
   const entry = store.describeEntry(name);
   const text = await store.readEntry(name).catch((cause: unknown) => {
-    const message = `Cannot read ${entry} (${describeCause(cause)}). Unlock it or allow access, then start again.`;
+    const message = `Cannot read ${entry} (${getErrorMessage(cause)}). Unlock it or allow access, then start again.`;
     throw new StorageError('unavailable', message, { cause });
   });
   if (text === null) return null;
@@ -41,7 +42,7 @@ export async function writeRecord({ store, name }: RecordLocation, value: unknow
   try {
     await store.writeEntry(name, JSON.stringify({ version: FORMAT_VERSION, value }));
   } catch (cause) {
-    const message = `Cannot save ${store.describeEntry(name)} (${describeCause(cause)}).`;
+    const message = `Cannot save ${store.describeEntry(name)} (${getErrorMessage(cause)}).`;
     throw new StorageError('saveFailed', message, { cause });
   }
 }
@@ -53,8 +54,4 @@ function parseJson(text: string): unknown {
     // The error quotes the text, which can hold a key.
     return null;
   }
-}
-
-function describeCause(cause: unknown): string {
-  return cause instanceof Error ? cause.message : String(cause);
 }

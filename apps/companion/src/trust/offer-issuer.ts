@@ -1,5 +1,3 @@
-import { timingSafeEqual } from 'node:crypto';
-
 import {
   OFFER_LIFETIME_MS,
   PROTOCOL_VERSION,
@@ -10,6 +8,7 @@ import {
 import { nanoid } from 'nanoid';
 
 import type { OfferState } from '../companion-state';
+import { isSameSecret } from '../is-same-secret';
 
 /** 132 random bits. */
 const NONCE_LENGTH = 22;
@@ -55,8 +54,7 @@ export class OfferIssuer {
     if (this.state.type !== 'valid' || this.clock.getEpochMs() >= this.state.expiresAtEpochMs) {
       return false;
     }
-    const [actual, expected] = [Buffer.from(nonce), Buffer.from(this.nonce)];
-    return actual.length === expected.length && timingSafeEqual(actual, expected);
+    return isSameSecret(nonce, this.nonce);
   }
 
   consumeOffer(): void {
