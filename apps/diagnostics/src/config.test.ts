@@ -18,7 +18,7 @@ describe('readConfig', () => {
     expect(() => readConfig({})).toThrow(/^DATABASE_URL: must be set/);
   });
 
-  it('names an invalid PORT', () => {
-    expect(() => readConfig({ DATABASE_URL, PORT: 'http' })).toThrow(/^PORT: /);
+  it.each(['http', '', '65536'])('names the invalid PORT "%s"', (port) => {
+    expect(() => readConfig({ DATABASE_URL, PORT: port })).toThrow(/^PORT: /);
   });
 });

@@ -6,7 +6,13 @@ const environmentSchema = z.object({
     .trim()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   HOST: z.string().trim().min(1).default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(8790),
+  PORT: z
+    .string()
+    .trim()
+    .regex(/^\d+$/, 'must be a whole number')
+    .transform(Number)
+    .pipe(z.number().max(65_535))
+    .default(8790),
   TRUSTED_PROXIES: z.string().trim().min(1).optional(),
 });
 
