@@ -23,6 +23,8 @@ export class HostController {
   private readonly subscriptions: Unsubscribe[];
   /** The session that the host is running. It outlives its `Session` when a window switch fails. */
   private hostSessionId: string | null = null;
+  /** It outlives `sessionState.session`, so that the same app reopens with its resize switch. */
+  private latestSession: Session | null = null;
   private isInBackground = false;
   private isHostAvailable = false;
 
@@ -96,7 +98,7 @@ export class HostController {
       hostCondition: this.state,
       window,
       view: this.getInitialView(window),
-      shouldResizeWindow: this.context.settings.state.shouldResizeWindow,
+      shouldResizeWindow: this.shouldResizeInitially(window),
       isUserSelection,
       onEnd: (reason) => {
         this.saveLastWindow(session);
@@ -105,6 +107,7 @@ export class HostController {
       },
     });
     this.sessionState.session = ref(session);
+    this.latestSession = session;
     previousSession?.stream.endStream('endedByUser');
     this.saveLastWindow(session);
     this.relaunch.trackWindow(window);
@@ -125,6 +128,12 @@ export class HostController {
     const lastWindow = this.context.hosts.findHost(this.hostId)?.lastWindow;
     if (lastWindow?.bundleId === bundleId) return lastWindow.view;
     return { layoutMode: this.context.settings.state.defaultLayout, zoom: 1 };
+  }
+
+  private shouldResizeInitially({ bundleId }: RunningWindow): boolean {
+    const latestState = this.latestSession?.state;
+    if (latestState?.window.bundleId === bundleId) return latestState.shouldResizeWindow;
+    return this.context.settings.state.shouldResizeWindow;
   }
 
   private saveLastWindow({ state }: Session): void {

@@ -1,12 +1,8 @@
-import {
-  countUtf8Bytes,
-  MAX_CLIPBOARD_BYTES,
-  MAX_TEXT_LENGTH,
-  type InputMessage,
-} from '@remote-mac/protocol';
+import { MAX_TEXT_LENGTH, type InputMessage } from '@remote-mac/protocol';
 
 import type { HostChannel } from '../connection/reconnecting-connection';
 import { RequestError } from '../connection/request-error';
+import { assertClipboardSize } from './assert-clipboard-size';
 
 /** Past it, everything that waits is discarded. */
 const MAX_WAITING_INPUT_COUNT = 2000;
@@ -48,13 +44,7 @@ export class InputSender {
   }
 
   async sendClipboard(text: string): Promise<void> {
-    const byteCount = countUtf8Bytes(text);
-    if (byteCount > MAX_CLIPBOARD_BYTES) {
-      throw new RequestError(
-        'CLIPBOARD_TOO_LARGE',
-        `text of ${byteCount} bytes exceeds ${MAX_CLIPBOARD_BYTES}`,
-      );
-    }
+    assertClipboardSize(text);
     return this.enqueueRequest(async () => {
       this.isClipboardPending = true;
       try {

@@ -147,6 +147,12 @@ describe('clipboard', () => {
     );
   });
 
+  it('refuses text past the limit that the host sends', async () => {
+    const { session, host } = await createStreamingClient();
+    host.replies.set('clip.get', { t: 'clip.text', text: 'a'.repeat(MAX_CLIPBOARD_BYTES + 1) });
+    await expect(session.readClipboard()).rejects.toMatchObject({ code: 'CLIPBOARD_TOO_LARGE' });
+  });
+
   it('rejects a request that the host never answers', async () => {
     const { session, host, clock } = await createStreamingClient();
     host.replies.set('clip.get', null);

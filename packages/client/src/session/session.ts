@@ -13,6 +13,7 @@ import type { ClientServices, Unsubscribe } from '../client-services';
 import type { HostChannel } from '../connection/reconnecting-connection';
 import type { View } from '../hosts/host';
 import type { MenuListing } from '../menus';
+import { assertClipboardSize } from './assert-clipboard-size';
 import { computeDisplay, getOrientation, type PhoneDisplay } from './compute-display';
 import { InputSender } from './input-sender';
 import { isSameJson } from './is-same-json';
@@ -124,7 +125,9 @@ export class Session {
   }
 
   async readClipboard(): Promise<string> {
-    return (await this.options.channel.sendRequest({ t: 'clip.get' })).text;
+    const { text } = await this.options.channel.sendRequest({ t: 'clip.get' });
+    assertClipboardSize(text);
+    return text;
   }
 
   subscribeToEvents(listener: (event: SessionEvent) => void): Unsubscribe {

@@ -52,6 +52,16 @@ describe('relaunch', () => {
     });
   });
 
+  it('does not resize the new window when resizing was switched off', async () => {
+    const setup = await createStreamingClient();
+    setup.session.setShouldResizeWindow(false);
+    await closeStreamedWindow(setup, [relaunchedEditor]);
+    expect(setup.controller.sessionState.session?.state).toMatchObject({
+      window: { windowId: 50 },
+      shouldResizeWindow: false,
+    });
+  });
+
   it('does not preempt another phone when it reopens', async () => {
     const setup = await createStreamingClient();
     await closeStreamedWindow(setup, [relaunchedEditor]);
