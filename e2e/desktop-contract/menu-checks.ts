@@ -10,7 +10,7 @@ import {
   typeText,
 } from './editor-actions';
 
-export function flattenMenus(nodes: MenuNode[]): MenuNode[] {
+function flattenMenus(nodes: MenuNode[]): MenuNode[] {
   return nodes.flatMap((node) => [node, ...flattenMenus(node.children ?? [])]);
 }
 

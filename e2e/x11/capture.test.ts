@@ -138,7 +138,7 @@ describe("another app's pixels", () => {
     const counter = { frameCount: 0, greenPixelCount: 0 };
     const onFrame = ({ picture }) => {
       counter.frameCount++;
-      counter.greenPixelCount += countGreenPixels(picture);
+      counter.greenPixelCount += countGreenPixels(picture, picture.pixelSize);
     };
     return { counter, onFrame };
   }
@@ -151,7 +151,13 @@ describe("another app's pixels", () => {
       const cover = await launchColorWindow(virtualDesktop, desktop, 'lime', '60x20+150+150');
       await activateWindow(virtualDesktop, cover.windowId);
       expect(
-        countGreenPixels({ pixels: await captureScreen(virtualDesktop, editor.frame) }),
+        countGreenPixels(
+          {
+            pixels: await captureScreen(virtualDesktop, editor.frame),
+            stride: editor.frame.width * 4,
+          },
+          editor.frame,
+        ),
       ).toBeGreaterThan(0);
       const { frameCount } = counter;
       await renameWindow(virtualDesktop, editor.windowId, 'Renamed');

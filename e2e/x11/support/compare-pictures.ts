@@ -30,11 +30,14 @@ export function computeLumaPsnr(
 }
 
 /** Counts the pixels of a saturated green, which the tests give to windows that must not be seen. */
-export function countGreenPixels({ pixels }: Pick<RgbaPicture, 'pixels'>): number {
+export function countGreenPixels({ pixels, stride }: RgbaPicture, { width, height }: Size): number {
   let count = 0;
-  for (let offset = 0; offset < pixels.length; offset += 4) {
-    const redAndBlue = (pixels[offset] ?? 0) + (pixels[offset + 2] ?? 0);
-    if ((pixels[offset + 1] ?? 0) > 225 && redAndBlue < 60) count++;
+  for (let y = 0; y < height; y++) {
+    // The bytes between `width` and `stride` are uninitialized.
+    for (let offset = y * stride; offset < y * stride + width * 4; offset += 4) {
+      const redAndBlue = (pixels[offset] ?? 0) + (pixels[offset + 2] ?? 0);
+      if ((pixels[offset + 1] ?? 0) > 225 && redAndBlue < 60) count++;
+    }
   }
   return count;
 }

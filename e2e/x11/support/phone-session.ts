@@ -11,7 +11,7 @@ import {
 } from '../../../dev/node-client/node-client';
 
 /** What the phone shows: the latest decoded frame. */
-export class PhoneScreen {
+class PhoneScreen {
   readonly limits = PHONE_DECODER_LIMITS;
   /** Called for every frame, after `picture` is updated. */
   onFrame: (screen: PhoneScreen) => void = () => undefined;

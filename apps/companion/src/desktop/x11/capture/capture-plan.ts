@@ -9,7 +9,7 @@ import {
 } from '../windows/screen-snapshot';
 import { selectWindowGroup } from '../windows/window-group';
 
-export interface PlannedLayer {
+interface PlannedLayer {
   window: TopLevelWindow;
   /** The part of the window that is drawn into the picture. */
   visibleRect: Rect;

@@ -5,7 +5,7 @@ import type { RowRange } from '../../../encoding/picture-source';
 import { DesktopError } from '../../desktop-error';
 import type { XConnection } from '../connection/x-connection';
 
-export const BYTES_PER_PIXEL = 4;
+const BYTES_PER_PIXEL = 4;
 
 const IPC_PRIVATE = 0;
 const IPC_RMID = 0;

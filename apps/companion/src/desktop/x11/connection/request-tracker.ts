@@ -5,7 +5,7 @@ import { DesktopError } from '../../desktop-error';
 const REQUEST_TIMEOUT_MS = 10_000;
 
 /** The server refused a request, usually because its window was destroyed in the meantime. */
-export class XRequestError extends Error {
+class XRequestError extends Error {
   override readonly name = 'XRequestError';
 }
 
