@@ -13,7 +13,7 @@ export function useHostProbes() {
   const { networkStatus } = useServices();
   const isFocused = useIsFocused();
   const isActive = useAppState() === 'active';
-  const nowEpochMs = useCurrentTime(PROBE_INTERVAL_MS);
+  const nowEpochMs = useCurrentTime(PROBE_INTERVAL_MS, isFocused);
   // A new object for each change, so that a move between two Wi-Fi networks also probes.
   const [network, setNetwork] = useState({ isLocal: networkStatus.hasLocalNetwork() });
 
