@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { expectNoSeriousViolations } from '../browser/support/accessibility';
+import { LANDSCAPE_VIEWPORT } from '../browser/support/create-config';
 import { test as browserTest } from '../browser/support/fixtures';
 import { Phone } from '../browser/support/phone';
 import { enlargeText } from './enlarge-text';
@@ -16,7 +17,7 @@ type CaptureScreen = (name: string, options?: CaptureOptions) => Promise<void>;
 
 const VIEWPORT_VARIANTS = {
   '320': { width: 320, height: 568 },
-  landscape: { width: 844, height: 390 },
+  landscape: LANDSCAPE_VIEWPORT,
   tablet: { width: 820, height: 1180 },
 };
 const MAX_SETTLE_ATTEMPT_COUNT = 6;

@@ -5,6 +5,7 @@ import { openNodeClient } from '../../dev/node-client/node-client';
 import { waitUntil } from '../../dev/fakes/wait-until';
 import { answerApproval, createPairingCode } from '../browser/support/pairing';
 import type { Phone } from '../browser/support/phone';
+import { failStorageWrites } from './fail-storage-writes';
 import { expect, test } from './fixtures';
 import { CLOSED_PORT } from './sample-hosts';
 
@@ -121,6 +122,15 @@ test('rejected and busy', async ({ phone, companion, captureScreen }) => {
   await scanUntilHeading(phone, code, 'Another phone is waiting');
   await captureScreen('pair-busy');
   otherPairing.reset();
+});
+
+test('failed save', async ({ phone, page, companion, captureScreen }) => {
+  await openScanner(phone);
+  await scanUntilHeading(phone, createPairingCode(companion), /^Waiting for approval/);
+  await failStorageWrites(page);
+  await answerApproval(companion, 'approve');
+  await expect(phone.getHeading('Couldn’t save this desktop')).toBeVisible();
+  await captureScreen('pair-save-failed');
 });
 
 test.describe('with a short approval timeout', () => {

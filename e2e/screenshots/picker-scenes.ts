@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { MAX_WINDOW_COUNT } from '@remote-mac/protocol';
 
 import { expect, test } from './fixtures';
 import { LONG_NAME, openWithThreeHosts } from './sample-hosts';
@@ -112,4 +113,47 @@ test('loading and a failed list', async ({ phone, page, companion, desktop, capt
   rejectList(new Error('The window server does not answer'));
   await expect(phone.getHeading('Couldn’t list the windows')).toBeVisible();
   await captureScreen('picker-list-failed');
+});
+
+test('an app that is no longer open', async ({
+  phone,
+  page,
+  companion,
+  desktop,
+  captureScreen,
+}) => {
+  const window = desktop.launchWindow();
+  await phone.openPaired(companion);
+  await phone.openPicker();
+  await phone.openWindow(/^Trails, /);
+  await phone.getButton('Disconnect').click();
+  window.close();
+  await phone.getButton(/^Resume/).click();
+  await expect(page.getByText(/^Trails isn’t open/)).toBeVisible();
+  await waitForImages(page, 6);
+  await captureScreen('picker-app-not-open');
+});
+
+test('a truncated list', async ({ phone, page, companion, desktop, captureScreen }) => {
+  for (let index = 0; index < MAX_WINDOW_COUNT; index += 1) {
+    desktop.launchWindow({ title: `Trail ${index}` }).launchedAtEpochMs = 0;
+  }
+  await phone.openPaired(companion);
+  await phone.openPicker();
+  await page.getByRole('searchbox').fill('Trail 499');
+  await expect(page.getByText(/^Only the first 500 windows/)).toBeVisible();
+  await waitForImages(page, 2);
+  await captureScreen('picker-truncated');
+});
+
+test('reconnecting', async ({ phone, page, companion, captureScreen }) => {
+  await phone.openPaired(companion);
+  await phone.openPicker();
+  await waitForImages(page, 6);
+  // With the page's timers stopped, the first retry never comes.
+  await page.evaluate('window.originalSetTimeout = setTimeout; window.setTimeout = () => 0;');
+  await phone.changeNetwork();
+  await page.evaluate('void (window.setTimeout = window.originalSetTimeout)');
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
+  await captureScreen('picker-reconnecting');
 });

@@ -5,7 +5,7 @@ import { openNodeClient, pairNodeClient } from '../../dev/node-client/node-clien
 import type { Phone } from '../browser/support/phone';
 import { expect } from './fixtures';
 
-export const LONG_NAME = 'Alexandria Montgomery-Fitzgerald’s 16-inch MacBook Pro (2026)';
+export const LONG_NAME = 'Upstairs office build-and-release 16-inch MacBook Pro (2026)';
 
 const DAY_MS = 24 * 60 * 60_000;
 /** Reserved, so nothing on loopback listens on it. */

@@ -198,7 +198,7 @@ test('endings', async ({ phone, companion, desktop, captureScreen }) => {
   await phone.openPaired(companion);
   const session = await openSession(phone, EDITOR);
 
-  async function captureEnding(name: string, heading: RegExp) {
+  async function captureEndedState(name: string, heading: RegExp) {
     await expect(phone.getHeading(heading)).toBeVisible();
     await captureScreen(`session-${name}`);
   }
@@ -209,22 +209,22 @@ test('endings', async ({ phone, companion, desktop, captureScreen }) => {
 
   const tabletController = await connectNodeClient(pairedTablet);
   await streamWindow(tabletController, ({ appName }) => appName === 'Terminal');
-  await captureEnding('preempted', /took over$/);
+  await captureEndedState('preempted', /took over$/);
   tabletController.close();
   await reconnectSession();
   companion.endSession();
-  await captureEnding('ended-by-desktop', /ended this session$/);
+  await captureEndedState('ended-by-desktop', /ended this session$/);
   await reconnectSession();
   desktop.stopCaptures('captureFailed');
-  await captureEnding('capture-failed', /^Can’t capture/);
+  await captureEndedState('capture-failed', /^Can’t capture/);
 
   const openCapture = desktop.openCapture.bind(desktop);
-  let releaseCapture = (): void => undefined;
-  const captureGate = new Promise<void>((resolve) => (releaseCapture = resolve));
-  desktop.openCapture = (...parameters) => captureGate.then(() => openCapture(...parameters));
+  let unblockCapture = (): void => undefined;
+  const captureUnblocked = new Promise<void>((resolve) => (unblockCapture = resolve));
+  desktop.openCapture = (...parameters) => captureUnblocked.then(() => openCapture(...parameters));
   await phone.getButton('Reconnect').tap();
-  await captureEnding('connecting', /^Connecting…$/);
-  releaseCapture();
+  await captureEndedState('connecting', /^Connecting…$/);
+  unblockCapture();
   await revokeAllDevices(companion);
-  await captureEnding('revoked', /^Revoked$/);
+  await captureEndedState('revoked', /^Revoked$/);
 });

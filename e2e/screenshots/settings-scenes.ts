@@ -1,4 +1,5 @@
 import { STORAGE_PREFIXES } from '../../dev/phone/preview-api';
+import { failStorageWrites } from './fail-storage-writes';
 import { expect, test } from './fixtures';
 
 test('Settings and About', async ({ phone, page, captureScreen }) => {
@@ -14,11 +15,7 @@ test('Settings and About', async ({ phone, page, captureScreen }) => {
   await captureScreen('about');
   await phone.getButton('Back').click();
 
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('The disk is full');
-    };
-  });
+  await failStorageWrites(page);
   await page.getByRole('switch', { name: 'Show latency' }).click();
   await expect(page.getByText(/^Couldn’t save/)).toBeVisible();
   await captureScreen('settings-save-failed');

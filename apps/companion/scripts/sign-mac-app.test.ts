@@ -12,8 +12,8 @@ const [EXPIRED_HASH, DEVELOPMENT_HASH, SELF_SIGNED_HASH] = ['A', 'B', 'C'].map((
 );
 const LISTING = `Policy: Code Signing
   Matching identities
-  1) ${EXPIRED_HASH} "Apple Development: Zoë (OLD)" (CSSMERR_TP_CERT_EXPIRED)
-  2) ${DEVELOPMENT_HASH} "Apple Development: Zoë (NEW)"
+  1) ${EXPIRED_HASH} "Apple Development: Café Ltd (OLD)" (CSSMERR_TP_CERT_EXPIRED)
+  2) ${DEVELOPMENT_HASH} "Apple Development: Café Ltd (NEW)"
   3) ${SELF_SIGNED_HASH} "Remote Mac Local" (CSSMERR_TP_NOT_TRUSTED)
      3 identities found
 `;

@@ -17,6 +17,6 @@ it.each([
 });
 
 it('passes a device name as one argument', () => {
-  const commands = listExpoCommands('ios', { release: false, device: "Ana's iPhone" });
-  expect(commands.at(-1)).toEqual(['run:ios', '--device', "Ana's iPhone"]);
+  const commands = listExpoCommands('ios', { release: false, device: "Lab's iPhone" });
+  expect(commands.at(-1)).toEqual(['run:ios', '--device', "Lab's iPhone"]);
 });
