@@ -1,14 +1,15 @@
 import { encodeBase64, sanitizeDisplayName, type Clock } from '@remote-mac/protocol';
 import type { Logger } from 'pino';
 
-import { assembleParts, startWatching, type Parts } from './assemble-parts';
 import { ChangeNotifier } from './change-notifier';
 import type { Companion } from './companion';
 import type { CompanionState } from './companion-state';
 import type { Context } from './context';
+import { createComponents, type Components } from './create-components';
 import type { Desktop } from './desktop/desktop';
 import { HostStatus } from './host-status';
 import { startListener } from './network/start-listener';
+import { startBackgroundTasks } from './start-background-tasks';
 import { FileStore } from './storage/file-store';
 import type { KeyValueStore } from './storage/key-value-store';
 import { openRecords } from './storage/open-records';
@@ -41,8 +42,8 @@ export async function startCompanion(options: CompanionOptions): Promise<Compani
   const hasPairedDevices = records.devices.value.length > 0;
   const { hostId, handshakeOptions } = await loadHostIdentity(secretStore, hasPairedDevices);
   const hostStatus = new HostStatus(context, options.listAddresses, await desktop.getStatus());
-  const parts = assembleParts({ context, hostName, hostStatus, records });
-  const { hub, sessions, history } = parts;
+  const components = createComponents({ context, hostName, hostStatus, records });
+  const { hub, sessions, history } = components;
 
   // Bound first, so that a second instance fails before it restores the first one's window.
   const listener = await startListener({
@@ -52,12 +53,12 @@ export async function startCompanion(options: CompanionOptions): Promise<Compani
     port: options.port,
     onIdentified: (peer) => hub.admitPeer(peer),
   });
-  const stopWatching = startWatching(parts);
+  const stopBackgroundTasks = startBackgroundTasks(components);
   const { port } = listener;
 
   return {
     port,
-    getState: () => readState(parts),
+    getState: () => readState(components),
     subscribe: (onChange) => notifier.subscribe(onChange),
     createOffer() {
       hostStatus.refreshAddresses();
@@ -78,7 +79,7 @@ export async function startCompanion(options: CompanionOptions): Promise<Compani
     },
     updateSettings: (patch) => records.settings.setValue({ ...records.settings.value, ...patch }),
     async close() {
-      stopWatching();
+      stopBackgroundTasks();
       const endingSession = sessions.close();
       hub.close();
       await Promise.all([endingSession, listener.close()]);
@@ -87,8 +88,8 @@ export async function startCompanion(options: CompanionOptions): Promise<Compani
   };
 }
 
-function readState(parts: Parts): CompanionState {
-  const { context, hostName, hostStatus, records, devices, history, sessions, hub } = parts;
+function readState(components: Components): CompanionState {
+  const { context, hostName, hostStatus, records, devices, history, sessions, hub } = components;
   const failedRecord = Object.values(records).find((record) => record.saveError);
   return {
     hostName,

@@ -1,6 +1,6 @@
 import type { Point, Rect } from '@remote-mac/protocol';
 
-import { drawLabel, fillRect, type Context } from './drawing/shapes';
+import { drawLabel, fillRect, type DrawingContext } from './drawing/shapes';
 import type { MenuCommand } from './menu-command';
 import { containsPoint, insetRect } from './rect';
 
@@ -40,7 +40,7 @@ export class ContextMenu {
     return this.items.find(({ rect }) => containsPoint(rect, point))?.command;
   }
 
-  drawMenu(context: Context): void {
+  drawMenu(context: DrawingContext): void {
     fillRect(context, this.rect, '#565B67', 10);
     fillRect(context, insetRect(this.rect, 1), '#33373F', 9);
     for (const { command, rect } of this.items) {

@@ -11,6 +11,7 @@ import {
 
 import type {
   CaptureListener,
+  CaptureStopReason,
   Desktop,
   DesktopEvent,
   DesktopStatus,
@@ -24,10 +25,10 @@ import type {
 import { DesktopError } from '../../../apps/companion/src/desktop/desktop-error';
 import { SoftwareCapture } from '../../../apps/companion/src/encoding/software-capture';
 import { EditorWindow } from './editor/editor-window';
-import { FakePictureSource, type CaptureStopReason } from './fake-picture-source';
+import { FakePictureSource } from './fake-picture-source';
 import type { AppHost, FakeWindow, WindowOptions } from './fake-window';
 import type { InputRecord } from './input-record';
-import { createMenuNodes, flattenMenus } from './menu-command';
+import { createMenuNodes, listMenuEntries } from './menu-command';
 import { containsPoint } from './rect';
 import { SimulatorWindow } from './simulator/simulator-window';
 import { TerminalWindow } from './terminal/terminal-window';
@@ -229,7 +230,7 @@ export class FakeDesktop implements Desktop, AppHost {
 
   async runMenuItem(windowId: number, { generation, index, title }: MenuItemReference) {
     const window = this.manager.getWindow(windowId);
-    const entry = flattenMenus(window.getMenus())[index];
+    const entry = listMenuEntries(window.getMenus())[index];
     if (generation !== this.menuGeneration || entry?.command.title !== title) {
       throw new DesktopError(
         'MENU_ITEM_STALE',
@@ -276,6 +277,6 @@ export class FakeDesktop implements Desktop, AppHost {
   }
 }
 
-function appendToLog<Record>(log: Record[], record: Record): void {
-  if (log.push(record) > MAX_LOG_LENGTH) log.shift();
+function appendToLog<Entry>(log: Entry[], entry: Entry): void {
+  if (log.push(entry) > MAX_LOG_LENGTH) log.shift();
 }

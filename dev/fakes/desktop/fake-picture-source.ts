@@ -1,7 +1,10 @@
 import type { Canvas } from '@napi-rs/canvas';
 import type { Rect } from '@remote-mac/protocol';
 
-import type { CaptureListener } from '../../../apps/companion/src/desktop/desktop';
+import type {
+  CaptureListener,
+  CaptureStopReason,
+} from '../../../apps/companion/src/desktop/desktop';
 import type {
   Picture,
   PictureSource,
@@ -9,8 +12,6 @@ import type {
 } from '../../../apps/companion/src/encoding/picture-source';
 import { rasterizeRect } from './drawing/rasterizer';
 import type { FakeWindow } from './fake-window';
-
-export type CaptureStopReason = Parameters<CaptureListener['onStopped']>[0];
 
 /** A Retina display. */
 const PIXELS_PER_POINT = 2;

@@ -13,8 +13,8 @@ import type { DesktopWindow, PointerAction } from '../../../apps/companion/src/d
 import { uniteRects } from '../../../apps/companion/src/desktop/rects';
 import { ContextMenu } from './context-menu';
 import type { AppIcon } from './drawing/app-icon';
-import type { Context } from './drawing/shapes';
-import { flattenMenus, formatShortcut, type MenuCommand, type MenuEntry } from './menu-command';
+import type { DrawingContext } from './drawing/shapes';
+import { listMenuEntries, formatShortcut, type MenuCommand, type MenuEntry } from './menu-command';
 import { containsPoint, createRectAtOrigin } from './rect';
 
 /** What the desktop offers to the apps that run on it. */
@@ -109,7 +109,7 @@ export abstract class FakeWindow {
     return uniteRects(windowRect, this.contextMenu?.rect ?? windowRect);
   }
 
-  drawWindow(context: Context): void {
+  drawWindow(context: DrawingContext): void {
     this.drawContent(context);
     this.contextMenu?.drawMenu(context);
   }
@@ -141,7 +141,7 @@ export abstract class FakeWindow {
       if (key === 'Escape') return;
     }
     const shortcut = formatShortcut(key, modifiers);
-    const entry = flattenMenus(this.getMenus()).find(
+    const entry = listMenuEntries(this.getMenus()).find(
       ({ command }) => command.shortcut === shortcut,
     );
     const isPrintable = !isNamedKey(key) && modifiers.every((modifier) => modifier === 'shift');
@@ -159,7 +159,7 @@ export abstract class FakeWindow {
   protected handleKey?(key: string, modifiers: readonly Modifier[]): void;
   protected createContextMenuCommands?(): MenuCommand[];
   protected abstract createMenus(): MenuCommand[];
-  protected abstract drawContent(context: Context): void;
+  protected abstract drawContent(context: DrawingContext): void;
 
   private openContextMenu(point: Point): void {
     const commands = this.createContextMenuCommands?.();

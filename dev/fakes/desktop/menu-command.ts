@@ -33,10 +33,10 @@ export function formatShortcut(key: string, modifiers: readonly Modifier[]): str
 }
 
 /** Lists menus and commands in preorder, so that an entry's index is its `MenuNode.index`. */
-export function flattenMenus(commands: readonly MenuCommand[], pathPrefix = ''): MenuEntry[] {
+export function listMenuEntries(commands: readonly MenuCommand[], pathPrefix = ''): MenuEntry[] {
   return commands.flatMap((command) => {
     const path = pathPrefix + command.title;
-    return [{ command, path }, ...flattenMenus(command.children ?? [], `${path} > `)];
+    return [{ command, path }, ...listMenuEntries(command.children ?? [], `${path} > `)];
   });
 }
 

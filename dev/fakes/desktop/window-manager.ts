@@ -7,7 +7,7 @@ export class WindowManager {
 
   constructor(private readonly onWindowsChanged: () => void) {}
 
-  addWindow<Window extends FakeWindow>(window: Window): Window {
+  addWindow<AppWindow extends FakeWindow>(window: AppWindow): AppWindow {
     this.raiseWindow(window);
     window.events.on('infoChanged', this.onWindowsChanged);
     window.events.once('closed', () => {

@@ -6,7 +6,7 @@ import type { PhoneConnection } from './phone-connection';
 
 export type MessageOfType<Type extends PhoneMessage['t']> = Extract<PhoneMessage, { t: Type }>;
 
-export interface Request {
+export interface PhoneRequest {
   t: PhoneMessage['t'];
   requestId?: number;
 }
@@ -20,7 +20,7 @@ export type Reply = Extract<
 export function answerRequest(
   logger: Logger,
   connection: PhoneConnection,
-  request: Request,
+  request: PhoneRequest,
   createReply: () => Promise<Reply>,
 ): void {
   createReply()
@@ -31,7 +31,7 @@ export function answerRequest(
 export function sendErrorReply(
   logger: Logger,
   connection: PhoneConnection,
-  request: Request,
+  request: PhoneRequest,
   error: unknown,
 ): void {
   logFailure(logger, `Request ${request.t}`, error);

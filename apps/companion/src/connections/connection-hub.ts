@@ -9,7 +9,7 @@ import type { PairedDevices } from '../trust/paired-devices';
 import { Pairing } from '../trust/pairing';
 import { WindowImages } from '../windows/window-images';
 import { WindowListPublisher } from '../windows/window-list-publisher';
-import { answerRequest, type Request } from './answer-request';
+import { answerRequest, type PhoneRequest } from './answer-request';
 import { PhoneConnection } from './phone-connection';
 
 const MAX_CONNECTIONS_PER_DEVICE = 8;
@@ -111,7 +111,7 @@ export class ConnectionHub {
     }
   }
 
-  private revokeOwnDevice(connection: PhoneConnection, { requestId }: Request): void {
+  private revokeOwnDevice(connection: PhoneConnection, { requestId }: PhoneRequest): void {
     const saving = this.revokeDevice(connection.device.publicKey, () =>
       connection.sendMessage({ t: 'ok', requestId }),
     );

@@ -108,11 +108,13 @@ export interface ResolutionLimit {
   decoderLimits: DecoderLimits;
 }
 
+export type CaptureStopReason = 'windowClosed' | 'endedByHost' | 'captureFailed';
+
 export interface CaptureListener {
   /** The picture or its geometry changed. Also called once when the first picture is available. */
   onContentChanged(): void;
   /** The capture ended by itself, and no further call follows. */
-  onStopped(reason: 'windowClosed' | 'endedByHost' | 'captureFailed'): void;
+  onStopped(reason: CaptureStopReason): void;
 }
 
 export interface EncodeRequest {

@@ -89,7 +89,8 @@ export class InputInjector {
   private async injectPointer(message: PointerMessage, receivedAtMs: number): Promise<void> {
     const point = { x: message.x, y: message.y };
     if (message.kind === 'up') return this.releaseButton(point);
-    if (message.kind === 'move') return this.heldPress ? this.dragTo(point) : this.hoverAt(point);
+    if (message.kind === 'move')
+      return this.heldPress ? this.sendDrag(point) : this.sendHover(point);
 
     await this.releaseButton();
     const currentGeneration = this.options.getGeometryGeneration();
@@ -111,14 +112,14 @@ export class InputInjector {
     return { ...this.clickCounter.countClick({ x, y }, timeMs), button, modifiers };
   }
 
-  private async dragTo(point: Point): Promise<void> {
+  private async sendDrag(point: Point): Promise<void> {
     if (!this.heldPress) return;
     this.clickCounter.resetCount();
     this.heldPress = { ...this.heldPress, point };
     await this.desktop.sendPointer(this.windowId, { type: 'move', ...this.heldPress });
   }
 
-  private async hoverAt(point: Point): Promise<void> {
+  private async sendHover(point: Point): Promise<void> {
     try {
       await this.verifyFocus(point);
     } catch (error) {

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { CancelTimer } from '@remote-mac/protocol';
 
 import { coalesceCalls } from '../coalesce-calls';
-import { sendErrorReply, type Request } from '../connections/answer-request';
+import { sendErrorReply, type PhoneRequest } from '../connections/answer-request';
 import type { PhoneConnection } from '../connections/phone-connection';
 import type { Context } from '../context';
 import { runInBackground } from '../errors';
@@ -27,7 +27,7 @@ export class WindowListPublisher {
     private readonly hostStatus: HostStatus,
   ) {}
 
-  answerList(connection: PhoneConnection, request: Request): void {
+  answerList(connection: PhoneConnection, request: PhoneRequest): void {
     const subscription = this.subscriptions.get(connection) ?? {
       sentList: null,
       unacknowledgedCount: 0,

@@ -55,7 +55,7 @@ export class WindowResizer {
     await this.runStep('Resizing a window', async () => {
       const windows = await this.context.desktop.listWindows();
       for (const entry of this.record.value) {
-        await this.runStep('Restoring a window', () => this.settleEntry(entry, windows, target));
+        await this.runStep('Restoring a window', () => this.reconcileEntry(entry, windows, target));
       }
       if (!isTargetPending) return;
       this.appliedTarget = target;
@@ -70,7 +70,7 @@ export class WindowResizer {
     await step().catch((error: unknown) => logFailure(this.context.logger, operation, error));
   }
 
-  private async settleEntry(
+  private async reconcileEntry(
     entry: ResizedWindow,
     windows: DesktopWindow[],
     target: ResizeTarget | null,

@@ -52,7 +52,9 @@ export function formatLastSeen(epochMs: number, nowEpochMs: number): string {
 }
 
 export function formatDayHeading(epochMs: number, nowEpochMs: number): string {
-  return ['Today', 'Yesterday'][countDaysBetween(epochMs, nowEpochMs)] ?? dayFormat.format(epochMs);
+  const dayCount = countDaysBetween(epochMs, nowEpochMs);
+  if (dayCount === 0) return 'Today';
+  return dayCount === 1 ? 'Yesterday' : dayFormat.format(epochMs);
 }
 
 /** The end includes its date when it falls on another day. A null end is a live session. */

@@ -1,7 +1,7 @@
 import type { Rect } from '@remote-mac/protocol';
 
 import { insetRect } from '../rect';
-import { drawGlyph, fillRect, type Context } from './shapes';
+import { drawGlyph, fillRect, type DrawingContext } from './shapes';
 
 export interface AppIcon {
   color: string;
@@ -22,7 +22,7 @@ export const APP_ICONS = {
   mail: { color: '#2F7BF6', glyph: 'M3 5h18v14H3ZM3 6l9 7 9-7' },
 } satisfies Record<string, AppIcon>;
 
-export function drawAppIcon(context: Context, icon: AppIcon, rect: Rect): void {
+export function drawAppIcon(context: DrawingContext, icon: AppIcon, rect: Rect): void {
   fillRect(context, rect, icon.color, rect.width * 0.24);
   drawGlyph(context, icon.glyph, insetRect(rect, rect.width * 0.21), '#FFFFFF');
 }

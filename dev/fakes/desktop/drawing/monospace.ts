@@ -2,7 +2,7 @@ import type { Point } from '@remote-mac/protocol';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { getMonoFont } from './fonts';
-import type { Context } from './shapes';
+import type { DrawingContext } from './shapes';
 
 export interface TextSpan {
   text: string;
@@ -42,7 +42,7 @@ export function findOffsetAtColumn(line: string, column: number): number {
 
 /** `origin.y` is the vertical center of the line. */
 export function drawSpans(
-  context: Context,
+  context: DrawingContext,
   spans: readonly TextSpan[],
   origin: Point,
   fontSize: number,

@@ -2,13 +2,13 @@ import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import type { Rect } from '@remote-mac/protocol';
 
 import { registerFonts } from './fonts';
-import type { Context } from './shapes';
+import type { DrawingContext } from './shapes';
 
 /** Draws the points in `rect` at `pixelsPerPoint`, reusing `previousCanvas` if it has that size. */
 export function rasterizeRect(
   rect: Rect,
   pixelsPerPoint: number,
-  draw: (context: Context) => void,
+  draw: (context: DrawingContext) => void,
   previousCanvas?: Canvas,
 ): Canvas {
   registerFonts();

@@ -3,23 +3,33 @@ import type { Point, Rect } from '@remote-mac/protocol';
 
 import { getSansFont } from './fonts';
 
-export type Context = SKRSContext2D;
+export type DrawingContext = SKRSContext2D;
 
-export function fillRect(context: Context, rect: Rect, color: string, radius = 0): void {
+export function fillRect(context: DrawingContext, rect: Rect, color: string, radius = 0): void {
   context.fillStyle = color;
   context.beginPath();
   context.roundRect(rect.x, rect.y, rect.width, rect.height, radius);
   context.fill();
 }
 
-export function fillCircle(context: Context, center: Point, radius: number, color: string): void {
+export function fillCircle(
+  context: DrawingContext,
+  center: Point,
+  radius: number,
+  color: string,
+): void {
   context.fillStyle = color;
   context.beginPath();
   context.arc(center.x, center.y, radius, 0, 2 * Math.PI);
   context.fill();
 }
 
-export function drawClipped(context: Context, rect: Rect, radius: number, draw: () => void): void {
+export function drawClipped(
+  context: DrawingContext,
+  rect: Rect,
+  radius: number,
+  draw: () => void,
+): void {
   context.save();
   context.beginPath();
   context.roundRect(rect.x, rect.y, rect.width, rect.height, radius);
@@ -36,7 +46,7 @@ interface LabelStyle extends Point {
 }
 
 /** `style.y` is the vertical center of the line. */
-export function drawLabel(context: Context, text: string, style: LabelStyle): void {
+export function drawLabel(context: DrawingContext, text: string, style: LabelStyle): void {
   context.font = getSansFont(style.size, style.weight ?? 400);
   context.fillStyle = style.color;
   context.textAlign = style.align ?? 'left';
@@ -46,7 +56,12 @@ export function drawLabel(context: Context, text: string, style: LabelStyle): vo
 const GLYPH_VIEW_BOX_SIZE = 24;
 
 /** Strokes SVG path data that is laid out on a 24-unit square. */
-export function drawGlyph(context: Context, pathData: string, rect: Rect, color: string): void {
+export function drawGlyph(
+  context: DrawingContext,
+  pathData: string,
+  rect: Rect,
+  color: string,
+): void {
   context.save();
   context.translate(rect.x, rect.y);
   context.scale(rect.width / GLYPH_VIEW_BOX_SIZE, rect.height / GLYPH_VIEW_BOX_SIZE);

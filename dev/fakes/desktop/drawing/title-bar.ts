@@ -1,4 +1,4 @@
-import { drawLabel, fillCircle, fillRect, type Context } from './shapes';
+import { drawLabel, fillCircle, fillRect, type DrawingContext } from './shapes';
 
 export const TITLE_BAR_HEIGHT = 32;
 
@@ -9,7 +9,7 @@ const COLORS_BY_SCHEME = {
 };
 
 export function drawTitleBar(
-  context: Context,
+  context: DrawingContext,
   width: number,
   title: string,
   scheme: 'dark' | 'light',

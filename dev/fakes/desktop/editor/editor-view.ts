@@ -6,7 +6,7 @@ import {
   drawSpans,
   findOffsetAtColumn,
 } from '../drawing/monospace';
-import { drawClipped, fillRect, type Context } from '../drawing/shapes';
+import { drawClipped, fillRect, type DrawingContext } from '../drawing/shapes';
 import { TITLE_BAR_HEIGHT } from '../drawing/title-bar';
 import { clampNumber, createRectAtOrigin } from '../rect';
 import { highlightLine } from './syntax-highlighter';
@@ -94,7 +94,7 @@ export class EditorView {
     });
   }
 
-  drawDocument(context: Context): void {
+  drawDocument(context: DrawingContext): void {
     const windowRect = createRectAtOrigin(this.getWindowSize());
     fillRect(context, windowRect, COLORS.background);
     drawClipped(context, windowRect, 0, () => {
@@ -108,7 +108,12 @@ export class EditorView {
     this.drawScrollBar(context);
   }
 
-  private drawLine(context: Context, line: string, lineIndex: number, lineStart: number): void {
+  private drawLine(
+    context: DrawingContext,
+    line: string,
+    lineIndex: number,
+    lineStart: number,
+  ): void {
     const { head, selectionStart, selectionEnd } = this.document;
     const { fontSize, lineHeight, cellWidth, textRect } = this;
     const row = {
@@ -143,7 +148,7 @@ export class EditorView {
     });
   }
 
-  private drawScrollBar(context: Context): void {
+  private drawScrollBar(context: DrawingContext): void {
     const { x, y, width, height } = this.textRect;
     const visibleFraction = height / this.getContentSize().height;
     if (visibleFraction >= 1) return;

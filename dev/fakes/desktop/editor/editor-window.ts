@@ -2,7 +2,7 @@ import type { Modifier, Point } from '@remote-mac/protocol';
 
 import type { PointerAction } from '../../../../apps/companion/src/desktop/desktop';
 import { APP_ICONS } from '../drawing/app-icon';
-import type { Context } from '../drawing/shapes';
+import type { DrawingContext } from '../drawing/shapes';
 import { drawTitleBar, TITLE_BAR_HEIGHT } from '../drawing/title-bar';
 import { FakeWindow, type AppHost, type WindowOptions } from '../fake-window';
 import type { MenuCommand, MenuEntry } from '../menu-command';
@@ -116,7 +116,7 @@ export class EditorWindow extends FakeWindow {
     return createEditorMenus(this, this.host);
   }
 
-  protected drawContent(context: Context): void {
+  protected drawContent(context: DrawingContext): void {
     this.view.drawDocument(context);
     drawTitleBar(context, this.frame.width, this.title + this.getTitleSuffix(), 'dark');
   }

@@ -5,7 +5,7 @@ import type {
   SimulatorCommand,
 } from '../../../../apps/companion/src/desktop/desktop';
 import { APP_ICONS } from '../drawing/app-icon';
-import { fillRect, type Context } from '../drawing/shapes';
+import { fillRect, type DrawingContext } from '../drawing/shapes';
 import { FakeWindow, type AppHost, type WindowOptions } from '../fake-window';
 import type { MenuCommand } from '../menu-command';
 import { clampNumber, containsPoint, createRectAtOrigin } from '../rect';
@@ -94,7 +94,7 @@ export class SimulatorWindow extends FakeWindow {
     ];
   }
 
-  protected drawContent(context: Context): void {
+  protected drawContent(context: DrawingContext): void {
     if (this.screen === 'home') {
       drawHomeScreen(context, this.frame);
     } else {

@@ -1,7 +1,7 @@
 import type { Rect, Size } from '@remote-mac/protocol';
 
 import { APP_ICONS, drawAppIcon } from '../drawing/app-icon';
-import { drawLabel, fillRect, type Context } from '../drawing/shapes';
+import { drawLabel, fillRect, type DrawingContext } from '../drawing/shapes';
 import { drawLandscape } from '../trails/landscape';
 
 export const STATUS_BAR_HEIGHT = 54;
@@ -18,7 +18,7 @@ export function getHomeIconRect(index: number): Rect {
   return { x: 32 + index * 92, y: STATUS_BAR_HEIGHT + 24, width: ICON_SIZE, height: ICON_SIZE };
 }
 
-export function drawHomeScreen(context: Context, screenSize: Size): void {
+export function drawHomeScreen(context: DrawingContext, screenSize: Size): void {
   const wallpaperWidth = Math.max(screenSize.width, screenSize.height);
   drawLandscape(context, { x: 0, y: 0, width: wallpaperWidth, height: screenSize.height }, 0, 225);
   HOME_APPS.forEach(({ name, icon }, index) => {
@@ -36,7 +36,7 @@ export function drawHomeScreen(context: Context, screenSize: Size): void {
 }
 
 /** Draws the camera cutout, the home indicator and, in portrait, the status bar. */
-export function drawSystemOverlays(context: Context, { width, height }: Size): void {
+export function drawSystemOverlays(context: DrawingContext, { width, height }: Size): void {
   const color = '#101318';
   fillRect(context, { x: width / 2 - 70, y: height - 13, width: 140, height: 5 }, color, 2.5);
   if (width > height) {

@@ -3,7 +3,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { APP_ICONS } from '../drawing/app-icon';
 import { drawSpans } from '../drawing/monospace';
-import { drawClipped, fillRect, type Context } from '../drawing/shapes';
+import { drawClipped, fillRect, type DrawingContext } from '../drawing/shapes';
 import { drawTitleBar, TITLE_BAR_HEIGHT } from '../drawing/title-bar';
 import { FakeWindow, type AppHost, type WindowOptions } from '../fake-window';
 import type { MenuCommand } from '../menu-command';
@@ -125,7 +125,7 @@ export class TerminalWindow extends FakeWindow {
     ];
   }
 
-  protected drawContent(context: Context): void {
+  protected drawContent(context: DrawingContext): void {
     const windowRect = createRectAtOrigin(this.frame);
     const hiddenHeight = Math.max(0, Math.round(this.getOverflowHeight() - this.scrollOffset));
     fillRect(context, windowRect, '#121418');

@@ -1,12 +1,17 @@
 import type { Rect } from '@remote-mac/protocol';
 
-import { drawClipped, fillCircle, type Context } from '../drawing/shapes';
+import { drawClipped, fillCircle, type DrawingContext } from '../drawing/shapes';
 
 const RIDGE_COUNT = 4;
 const PEAK_COUNT = 7;
 
 /** Draws mountain ridges under a sun. The same `hue` always gives the same picture. */
-export function drawLandscape(context: Context, rect: Rect, radius: number, hue: number): void {
+export function drawLandscape(
+  context: DrawingContext,
+  rect: Rect,
+  radius: number,
+  hue: number,
+): void {
   const { x, y, width, height } = rect;
   drawClipped(context, rect, radius, () => {
     const sky = context.createLinearGradient(0, y, 0, y + height * 0.6);

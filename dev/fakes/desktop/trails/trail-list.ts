@@ -1,7 +1,13 @@
 import type { Point, Rect } from '@remote-mac/protocol';
 
 import type { PointerAction } from '../../../../apps/companion/src/desktop/desktop';
-import { drawClipped, drawGlyph, drawLabel, fillRect, type Context } from '../drawing/shapes';
+import {
+  drawClipped,
+  drawGlyph,
+  drawLabel,
+  fillRect,
+  type DrawingContext,
+} from '../drawing/shapes';
 import { clampNumber, containsPoint } from '../rect';
 import { drawLandscape } from './landscape';
 import { FEATURED_TRAIL, formatTrailSummary, TRAILS, type Trail } from './trail';
@@ -50,7 +56,7 @@ export class TrailList {
     this.drag = null;
   }
 
-  drawList(context: Context): void {
+  drawList(context: DrawingContext): void {
     const viewport = this.getViewport();
     drawClipped(context, viewport, 0, () => {
       this.drawHeader(context);
@@ -74,7 +80,7 @@ export class TrailList {
     return this.getContentRect(FIRST_ROW_TOP + index * (this.rowHeight + ROW_GAP), this.rowHeight);
   }
 
-  private drawHeader(context: Context): void {
+  private drawHeader(context: DrawingContext): void {
     const feature = this.getContentRect(HEADING_HEIGHT, FEATURE_HEIGHT);
     const heading = { x: feature.x + 2, color: '#10231B', weight: 700 } as const;
     const bottom = feature.y + feature.height;
@@ -97,7 +103,7 @@ export class TrailList {
     drawLabel(context, 'Nearby', { ...heading, y: bottom + 30, size: 19 });
   }
 
-  private drawRow(context: Context, trail: Trail, rect: Rect): void {
+  private drawRow(context: DrawingContext, trail: Trail, rect: Rect): void {
     const pictureSize = rect.height - 20;
     const centerY = rect.y + rect.height / 2;
     const x = rect.x + pictureSize + 24;

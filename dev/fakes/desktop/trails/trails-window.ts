@@ -2,7 +2,7 @@ import type { Point } from '@remote-mac/protocol';
 
 import type { PointerAction } from '../../../../apps/companion/src/desktop/desktop';
 import { APP_ICONS } from '../drawing/app-icon';
-import { fillRect, type Context } from '../drawing/shapes';
+import { fillRect, type DrawingContext } from '../drawing/shapes';
 import { drawTitleBar, TITLE_BAR_HEIGHT } from '../drawing/title-bar';
 import { FakeWindow, type AppHost, type WindowOptions } from '../fake-window';
 import type { MenuCommand } from '../menu-command';
@@ -47,7 +47,7 @@ export class TrailsWindow extends FakeWindow {
     return [];
   }
 
-  protected drawContent(context: Context): void {
+  protected drawContent(context: DrawingContext): void {
     fillRect(context, createRectAtOrigin(this.frame), TRAILS_BACKGROUND_COLOR);
     this.list.drawList(context);
     drawTitleBar(context, this.frame.width, this.title, 'light');
