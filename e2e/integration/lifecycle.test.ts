@@ -40,6 +40,27 @@ it("does not disturb a session with another phone's status probe", async () => {
   await expect(session.readClipboard()).resolves.toBeTypeOf('string');
 });
 
+it('continues a session after a second phone has paired', async () => {
+  const { companion, desktop, phone } = await startPairedSetup();
+  desktop.editor.setText('');
+  const session = await streamWindow(await connectPhone(phone), isEditorWindow);
+  companion.createOffer();
+  await waitUntil('the session is blocked', () => session.state.status.type === 'blocked');
+  await pairNodeClient(companion);
+  await waitUntil('the session streams', () => session.state.status.type === 'streaming');
+  session.sendInput({ t: 'text', s: 'back' });
+  await expect.poll(() => desktop.editor.text, { timeout: 20_000 }).toBe('back');
+});
+
+it('keeps one history entry when the user switches apps through the window list', async () => {
+  const { companion, phone } = await startPairedSetup();
+  const controller = await connectPhone(phone);
+  await streamWindow(controller, isEditorWindow);
+  controller.endSession();
+  await streamWindow(controller, ({ appName }) => appName === 'Terminal');
+  expect(companion.listHistory()).toMatchObject([{ appNames: ['Editor', 'Terminal'] }]);
+});
+
 it('accepts input again after the host unlocks', async () => {
   const { desktop, phone } = await startPairedSetup();
   desktop.editor.setText('');
