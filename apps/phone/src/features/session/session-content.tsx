@@ -54,6 +54,11 @@ export function SessionContent({ controller, session, onExit, onDisconnect, onPa
     if (isConfirmed) onExit();
   }
 
+  /** The app can have been rebuilt since the session ended, and then has a new window. */
+  function reconnectSession() {
+    controller.startSession(controller.findResumableWindow() ?? session.state.window);
+  }
+
   function measureViewport({ nativeEvent }: LayoutChangeEvent) {
     const { width, height } = nativeEvent.layout;
     if (width > 0 && height > 0) setViewportSize({ width, height });
@@ -108,7 +113,7 @@ export function SessionContent({ controller, session, onExit, onDisconnect, onPa
       />
       <StatusOverlay
         session={session}
-        onReconnect={() => controller.startSession(session.state.window)}
+        onReconnect={reconnectSession}
         onExit={onExit}
         onPairAgain={onPairAgain}
         onDisconnect={onDisconnect}

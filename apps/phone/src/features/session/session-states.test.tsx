@@ -156,6 +156,15 @@ describe('ended', () => {
     expect(screen.getByRole('button', { name: 'Keyboard' })).toBeOnTheScreen();
   });
 
+  it('streams the new window of a rebuilt app on Reconnect', async () => {
+    const { host, applyChange, pressControl, setViewportSize } =
+      await renderEndedSession('preempted');
+    await applyChange(() => host.setWindows([createRunningWindow({ windowId: 50 })]));
+    await pressControl('Reconnect');
+    await setViewportSize({ width: 400, height: 800 });
+    expect(host.listMessages('session.start').at(-1)).toMatchObject({ windowId: 50 });
+  });
+
   it('offers a revoked phone to pair again, and not to reconnect', async () => {
     const { host, applyChange, pressControl, onPairAgain } = await renderSession();
     await applyChange(() => host.sendAuthentication('revoked'));
