@@ -1,4 +1,5 @@
 // The entry point of `npm run dev`.
+import { describeError } from '../apps/diagnostics/src/describe-error';
 import { startDiagnosticsServer } from '../apps/diagnostics/src/start-diagnostics-server';
 import { parseDevOptions, type DevOptions } from './dev-options';
 import { assignPorts, LOOPBACK_HOST } from './ports';
@@ -68,6 +69,4 @@ function getInstructions({ paired, lan }: DevOptions): string {
 }
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void stopProcess());
-startServers(parseDevOptions()).catch((error: unknown) =>
-  stopProcess(error instanceof Error ? error.message : String(error)),
-);
+startServers(parseDevOptions()).catch((error: unknown) => stopProcess(describeError(error)));

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
+import { getBoundPort } from '../apps/companion/src/network/get-bound-port';
+
 export const LOOPBACK_HOST = '127.0.0.1';
 export const DEFAULT_FIRST_PORT = 8780;
 
@@ -38,7 +40,7 @@ async function probePort(port: number): Promise<number> {
       { cause: error },
     );
   });
-  const address = server.address();
+  const boundPort = getBoundPort(server);
   await once(server.close(), 'close');
-  return typeof address === 'object' && address ? address.port : port;
+  return boundPort;
 }

@@ -8,7 +8,6 @@ import {
 } from '@remote-mac/client';
 import { systemClock, type RunningWindow } from '@remote-mac/protocol';
 
-import type { Companion } from '../../apps/companion/src/companion';
 import {
   createFakeClientServices,
   type FakeClientServices,
@@ -16,6 +15,7 @@ import {
 import { PHONE_SCREEN, RecordingSink } from '../fakes/client/recording-sink';
 import { waitUntil } from '../fakes/wait-until';
 import { LoopbackNetwork } from './node-network';
+import { approvePendingDevice, createPairingCode, type PairingCommands } from './owner-actions';
 
 export interface NodeClient {
   client: Client;
@@ -49,18 +49,15 @@ export async function pairWithCode(
   return { ...nodeClient, hostId: step.hostId };
 }
 
-/** Pairs `nodeClient`, or a new one, with a companion in this process. */
+/** Pairs `nodeClient`, or a new one, with `companion`. */
 export async function pairNodeClient(
-  companion: Companion,
+  companion: PairingCommands,
   nodeClient?: NodeClient,
 ): Promise<PairedNodeClient> {
-  companion.createOffer();
-  const { offer } = companion.getState();
-  if (offer.type !== 'valid') throw new Error(`The companion's offer is "${offer.type}"`);
-  return pairWithCode(nodeClient ?? (await openNodeClient()), offer.code, async () => {
-    const approval = await waitUntil('an approval is pending', () => companion.getState().approval);
-    await companion.approveDevice(approval.approvalId);
-  });
+  const code = await createPairingCode(companion);
+  return pairWithCode(nodeClient ?? (await openNodeClient()), code, () =>
+    approvePendingDevice(companion),
+  );
 }
 
 /** Resolves once the window list has arrived. The caller closes the controller. */

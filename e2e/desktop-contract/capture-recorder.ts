@@ -1,21 +1,20 @@
 import type {
-  CaptureListener,
+  CaptureStopReason,
   Desktop,
   EncodedFrame,
   EncodeRequest,
   ResolutionLimit,
   WindowCapture,
 } from '../../apps/companion/src/desktop/desktop';
+import { PHONE_DECODER_LIMITS } from '../../dev/fakes/client/recording-sink';
 import { waitUntil } from '../../dev/fakes/wait-until';
 
 const TARGET_BYTES = 200_000;
 
-type StopReason = Parameters<CaptureListener['onStopped']>[0];
-
 export function createResolutionLimit(pixelsPerPoint: number): ResolutionLimit {
   return {
     pixelsPerPoint,
-    decoderLimits: { maxWidth: 4096, maxHeight: 4096, maxPixelCount: 4096 * 2304 },
+    decoderLimits: PHONE_DECODER_LIMITS,
   };
 }
 
@@ -23,7 +22,7 @@ export function createResolutionLimit(pixelsPerPoint: number): ResolutionLimit {
 export class CaptureRecorder {
   private constructor(
     readonly capture: WindowCapture,
-    readonly state: { hasChanged: boolean; stopReason: StopReason | null },
+    readonly state: { hasChanged: boolean; stopReason: CaptureStopReason | null },
     private readonly onFrame: (frame: EncodedFrame) => void,
   ) {}
 
@@ -64,7 +63,7 @@ export class CaptureRecorder {
     });
   }
 
-  waitForStop(): Promise<StopReason> {
+  waitForStop(): Promise<CaptureStopReason> {
     return waitUntil('the capture stops', () => this.state.stopReason);
   }
 }

@@ -10,8 +10,8 @@ import {
   typeText,
 } from './editor-actions';
 
-function flattenMenus(nodes: MenuNode[]): MenuNode[] {
-  return nodes.flatMap((node) => [node, ...flattenMenus(node.children ?? [])]);
+function listMenuNodes(nodes: MenuNode[]): MenuNode[] {
+  return nodes.flatMap((node) => [node, ...listMenuNodes(node.children ?? [])]);
 }
 
 /** An app may publish its menus a moment after its window appears. */
@@ -21,7 +21,7 @@ export function findMenuItem(
 ): Promise<{ item: MenuNode; reference: MenuItemReference }> {
   return waitUntil(`the menus have "${title}"`, async () => {
     const { generation, menus } = await desktop.readMenus(windowId);
-    const item = flattenMenus(menus).find((node) => node.title === title && !node.children);
+    const item = listMenuNodes(menus).find((node) => node.title === title && !node.children);
     return item && { item, reference: { generation, index: item.index, title } };
   });
 }
@@ -35,7 +35,7 @@ export const MENU_CHECKS: CheckList = {
   'reads menus with unique indexes and no separators': async (context) => {
     await findMenuItem(context, context.menuTitles.selectAll);
     const { menus, isTruncated } = await context.desktop.readMenus(context.windowId);
-    const nodes = flattenMenus(menus);
+    const nodes = listMenuNodes(menus);
     assert.equal(isTruncated, false);
     assert.equal(new Set(nodes.map(({ index }) => index)).size, nodes.length);
     assert.deepEqual(

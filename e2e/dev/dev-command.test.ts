@@ -1,8 +1,6 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
-
 import { expect, it, onTestFinished } from 'vitest';
 
+import { occupyPort } from '../../dev/fakes/occupy-port';
 import { startDevProcess } from './dev-process';
 
 async function runUntilExit(devArguments) {
@@ -13,10 +11,7 @@ async function runUntilExit(devArguments) {
 }
 
 it('names a busy port and the way around it in one line', async () => {
-  const server = createServer().listen(0, '127.0.0.1');
-  onTestFinished(() => server.close());
-  await once(server, 'listening');
-  const { port } = server.address();
+  const port = await occupyPort();
   expect(await runUntilExit(['--port', String(port)])).toEqual({
     exitCode: 1,
     errorLines: [expect.stringMatching(`^Port ${port} is not available.*--port`)],

@@ -1,21 +1,15 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
-
 import { expect, it, onTestFinished } from 'vitest';
 
+import { createTemporaryDirectory } from '../../dev/fakes/temporary-directory';
 import { connectNodeClient, openNodeClient, pairWithCode } from '../../dev/node-client/node-client';
 import { assignPorts } from '../../dev/ports';
 import { ResourceStack } from '../../dev/resource-stack';
 import { startDevCompanion } from '../../dev/start-dev-companion';
 
 it('keeps a pairing across a restart', async () => {
-  const dataDirectory = await mkdtemp(path.join(os.tmpdir(), 'remote-mac-dev-'));
+  const dataDirectory = await createTemporaryDirectory();
   const resources = new ResourceStack();
-  onTestFinished(async () => {
-    await resources.close();
-    await rm(dataDirectory, { recursive: true });
-  });
+  onTestFinished(() => resources.close());
   async function startAndFetchCode() {
     const options = { desktop: 'fake', paired: true, lan: false, port: 0, dataDirectory };
     const ports = await assignPorts(0, false);

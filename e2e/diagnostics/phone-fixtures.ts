@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
 import { HttpDiagnostics } from '@remote-mac/client';
 import { onTestFinished } from 'vitest';
 
+import { getBoundPort } from '../../apps/companion/src/network/get-bound-port';
 import { FakeClock } from '../../dev/fakes/fake-clock';
 import { MemoryStorage } from '../../dev/fakes/memory-storage';
 import { nodeCryptoProvider } from '../../dev/fakes/node-crypto-provider';
@@ -35,7 +35,7 @@ export async function startListener() {
   });
   server.on('connection', () => (listener.connectionCount += 1));
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  listener.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1/events`;
+  listener.url = `http://127.0.0.1:${getBoundPort(server)}/v1/events`;
   onTestFinished(listener.close);
   return listener;
 }

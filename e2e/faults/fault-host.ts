@@ -1,6 +1,5 @@
 import type { ChildProcess } from 'node:child_process';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
-import os from 'node:os';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -12,6 +11,7 @@ import type { Companion } from '../../apps/companion/src/companion';
 import { FileStore } from '../../apps/companion/src/storage/file-store';
 import { startTestCompanion } from '../../dev/fakes/companion/start-test-companion';
 import { FakeDesktop } from '../../dev/fakes/desktop/fake-desktop';
+import { createTemporaryDirectory } from '../../dev/fakes/temporary-directory';
 import { waitUntil } from '../../dev/fakes/wait-until';
 import {
   connectNodeClient,
@@ -128,10 +128,7 @@ class FaultHost {
 }
 
 export async function createFaultHost(): Promise<FaultHost> {
-  const host = new FaultHost(await mkdtemp(path.join(os.tmpdir(), 'remote-mac-faults-')));
-  onTestFinished(async () => {
-    await host.desktop.close();
-    await rm(host.directory, { recursive: true });
-  });
+  const host = new FaultHost(await createTemporaryDirectory());
+  onTestFinished(() => host.desktop.close());
   return host;
 }

@@ -6,8 +6,8 @@ import { PHONE_SCREEN, RecordingSink } from '../../dev/fakes/client/recording-si
 import { writeHistory } from '../../dev/fakes/companion/write-history';
 import { waitUntil } from '../../dev/fakes/wait-until';
 import { openNodeClient, pairNodeClient } from '../../dev/node-client/node-client';
+import { approvePendingDevice, createPairingCode } from '../../dev/node-client/owner-actions';
 import { createFaultHost } from './fault-host';
-import { approvePendingDevice, createPairingCode, pairWithProcess } from './pair-with-process';
 import { killProcess } from './process-rpc';
 
 async function scanCode(code) {
@@ -22,7 +22,7 @@ it('recovers from a kill during a drag in a resized window', async () => {
   const { desktop } = host;
   const originalFrame = desktop.editor.frame;
   const { child, companion } = await host.startCompanion();
-  const phone = await pairWithProcess(companion);
+  const phone = await pairNodeClient(companion);
   const session = await host.streamEditor(phone);
   session.sendInput({ t: 'input', kind: 'down', x: 100, y: 100, modifiers: ['shift'] });
   await waitUntil('the button is down', () => desktop.heldButtons.size === 1);
@@ -96,7 +96,7 @@ describe('a kill in the middle of a write', () => {
     ]);
     const originalFrame = host.desktop.editor.frame;
     const { child, companion } = await host.startCompanion();
-    const phone = await pairWithProcess(companion);
+    const phone = await pairNodeClient(companion);
     const controller = await host.connectPhone(phone);
     await companion.updateSettings({ shouldKeepAwake: true });
     const previousStores = await host.readStores();

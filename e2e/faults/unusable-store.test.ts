@@ -6,7 +6,6 @@ import { writeHistory } from '../../dev/fakes/companion/write-history';
 import { waitUntil } from '../../dev/fakes/wait-until';
 import { pairNodeClient } from '../../dev/node-client/node-client';
 import { createFaultHost } from './fault-host';
-import { pairWithProcess } from './pair-with-process';
 
 /** A host with one paired phone, on which no companion runs. */
 async function createPairedHost() {
@@ -27,7 +26,7 @@ it('keeps streaming and keeps the saved history when the disk fills during a wri
 
   // Room for the small stores, and for a part of the history.
   const { companion } = await host.startCompanion(4);
-  const session = await host.streamEditor(await pairWithProcess(companion));
+  const session = await host.streamEditor(await pairNodeClient(companion));
   const storageFailure = await waitUntil(
     'the failure is shown',
     async () => (await companion.getState()).storageFailure,
@@ -45,7 +44,7 @@ it('streams without resizing, and pairs no new phone, on a disk that is complete
   const previousStores = await host.readStores();
   const { companion } = await host.startCompanion(0);
 
-  await expect(pairWithProcess(companion)).rejects.toThrow(/Cannot save .*devices\.json/);
+  await expect(pairNodeClient(companion)).rejects.toThrow(/Cannot save .*devices\.json/);
   const session = await host.streamEditor(phone);
 
   expect(session.state.geometry.windowSize).toEqual({ width: 900, height: 700 });

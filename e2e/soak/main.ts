@@ -6,8 +6,8 @@ import { fileURLToPath } from 'node:url';
 import { createBirpc } from 'birpc';
 import { InvalidArgumentError, Option, program } from 'commander';
 
+import { pairNodeClient } from '../../dev/node-client/node-client';
 import { ResourceStack } from '../../dev/resource-stack';
-import { pairWithProcess } from '../faults/pair-with-process';
 import { createChannelToChild, killProcess, spawnNodeProcess } from '../faults/process-rpc';
 import { VirtualDesktop } from '../x11/support/virtual-desktop';
 import {
@@ -54,7 +54,7 @@ async function startSoak(resources: ResourceStack, { desktop }: SoakOptions): Pr
 
   const companion = createBirpc<SoakProcess>({}, createChannelToChild(child));
   await companion.startServing({ directory, x11 });
-  const phone = await pairWithProcess(companion);
+  const phone = await pairNodeClient(companion);
   return { companion, phone, appName: x11 ? 'Mousepad' : 'Editor' };
 }
 
@@ -62,7 +62,7 @@ function reportPhase(title: string, { samples, frameCount }: PhaseResult): void 
   const summaries = summarizeUsage(samples);
   console.log(`${title}: ${frameCount} frames, ${samples.length} samples`);
   console.table(summaries);
-  if (summaries.some(({ isFlat }) => !isFlat)) process.exitCode = 1;
+  if (summaries.some(({ isStable }) => !isStable)) process.exitCode = 1;
 }
 
 const options = program

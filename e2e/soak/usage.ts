@@ -10,12 +10,12 @@ export interface Usage {
   sharedMemorySegmentCount: number;
 }
 
-interface FigureSummary {
-  figure: keyof Usage;
-  early: number;
-  late: number;
+interface MetricSummary {
+  metric: keyof Usage;
+  baseline: number;
+  final: number;
   peak: number;
-  isFlat: boolean;
+  isStable: boolean;
 }
 
 /** What the allocator and the timing of a sample can explain. */
@@ -28,12 +28,18 @@ const GROWTH_TOLERANCES: [keyof Usage, number][] = [
 ];
 
 /** Compares the medians of the second and the last quarter. The first quarter is the warm-up. */
-export function summarizeUsage(samples: Usage[]): FigureSummary[] {
+export function summarizeUsage(samples: Usage[]): MetricSummary[] {
   const quarterLength = Math.floor(samples.length / 4);
-  return GROWTH_TOLERANCES.map(([figure, tolerance]) => {
-    const values = samples.map((sample) => Math.round(sample[figure] * 10) / 10);
-    const early = computeMedian(values.slice(quarterLength, 2 * quarterLength));
-    const late = computeMedian(values.slice(-quarterLength));
-    return { figure, early, late, peak: Math.max(...values), isFlat: late - early <= tolerance };
+  return GROWTH_TOLERANCES.map(([metric, tolerance]) => {
+    const values = samples.map((sample) => Math.round(sample[metric] * 10) / 10);
+    const baseline = computeMedian(values.slice(quarterLength, 2 * quarterLength));
+    const final = computeMedian(values.slice(-quarterLength));
+    return {
+      metric,
+      baseline,
+      final,
+      peak: Math.max(...values),
+      isStable: final - baseline <= tolerance,
+    };
   });
 }

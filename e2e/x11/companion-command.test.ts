@@ -1,11 +1,10 @@
 // The production entry, with a real GNOME Keyring. It always listens on loopback here.
-import { once } from 'node:events';
 import { readFile, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { join } from 'node:path';
 
-import { describe, expect, onTestFinished } from 'vitest';
+import { describe, expect } from 'vitest';
 
+import { occupyPort } from '../../dev/fakes/occupy-port';
 import { waitUntil } from '../../dev/fakes/wait-until';
 import { test } from './support/fixtures';
 import { startScript } from './support/start-script';
@@ -155,10 +154,7 @@ test('stops with a message when the X server does', async ({ virtualDesktop }) =
 
 test('names a busy port', async ({ virtualDesktop }) => {
   await startKeyring(virtualDesktop);
-  const server = createServer().listen(0, '127.0.0.1');
-  onTestFinished(() => server.close());
-  await once(server, 'listening');
-  const args = ['--no-open', '--port', String(server.address().port)];
+  const args = ['--no-open', '--port', String(await occupyPort())];
   await expectFailure(startCompanion(virtualDesktop, { args }), /^Port \d+ is not available/);
 });
 

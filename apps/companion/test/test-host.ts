@@ -1,10 +1,7 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
-
 import { encodeBase64, generateKeyPair } from '@remote-mac/protocol';
 import { onTestFinished, vi } from 'vitest';
 
+import { PHONE_DECODER_LIMITS } from '../../../dev/fakes/client/recording-sink';
 import { MemorySecretStore } from '../../../dev/fakes/companion/memory-secret-store';
 import { connectProtocolPhone } from '../../../dev/fakes/companion/protocol-phone';
 import { startTestCompanion } from '../../../dev/fakes/companion/start-test-companion';
@@ -19,7 +16,7 @@ const CLOCK_STEP_MS = 1;
 export const DISPLAY = {
   viewportSize: { width: 390, height: 760 },
   pixelsPerPoint: 0.25,
-  decoderLimits: { maxWidth: 4096, maxHeight: 4096, maxPixelCount: 4096 * 2304 },
+  decoderLimits: PHONE_DECODER_LIMITS,
   shouldResizeWindow: false,
 };
 
@@ -29,12 +26,6 @@ export function createKeyPair() {
 
 export function getPublicKey(phone) {
   return encodeBase64(phone.keyPair.publicKey);
-}
-
-export async function createTemporaryDirectory() {
-  const directory = await mkdtemp(path.join(os.tmpdir(), 'remote-mac-'));
-  onTestFinished(() => rm(directory, { recursive: true, force: true }));
-  return directory;
 }
 
 /** Makes calls of `object[method]` wait until `resumeCalls`, which also runs when the test ends. */

@@ -4,6 +4,7 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { FakeDesktop } from '../../../../dev/fakes/desktop/fake-desktop';
 import { FakeClock } from '../../../../dev/fakes/fake-clock';
+import { waitUntil } from '../../../../dev/fakes/wait-until';
 import { startStreamingHost, suspendCalls } from '../../test/test-host';
 import { InputQueue } from './input-queue';
 
@@ -250,7 +251,7 @@ describe('disconnection', () => {
     const { desktop, queue, runInput } = createQueue();
     const { spy, resumeCalls } = suspendCalls(desktop, 'sendPointer');
     queue.enqueueInput(createPointer('down', 10, 50));
-    await vi.waitUntil(() => spy.mock.calls.length > 0);
+    await waitUntil('the press is running', () => spy.mock.calls.length > 0);
     queue.close();
     resumeCalls();
     await runInput();
