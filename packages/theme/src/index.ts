@@ -54,6 +54,7 @@ export const colorsByScheme = { light: lightColors, dark: darkColors };
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { control: 12, card: 20, pill: 999 } as const;
 export const fontSizes = { title: 32, heading: 22, body: 16, secondary: 13 } as const;
-export const sizes = { touchTarget: 44, button: 52, column: 600 } as const;
+export const sizes = { touchTarget: 44, button: 52, messageIcon: 84, column: 600 } as const;
+export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
 /** Milliseconds. */
 export const durations = { short: 150, medium: 250 } as const;

@@ -1,3 +1,4 @@
+import { sizes } from '@remote-mac/theme';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { IconTile } from './icon-tile';
@@ -6,13 +7,15 @@ import type { Problem } from './problems';
 import { ScreenBody } from './screen-body';
 import { useIsShortScreen } from './use-is-short-screen';
 
+const SHORT_SCREEN_TILE_SIZE = 56;
+
 interface Props extends PropsWithChildren, Problem {
   actions?: ReactNode;
 }
 
 /** Fills its parent with an icon, a title, one sentence on what to do, and the actions. */
 export function BlockingState({ icon, iconColor, title, message, actions, children }: Props) {
-  const tileSize = useIsShortScreen() ? 56 : 84;
+  const tileSize = useIsShortScreen() ? SHORT_SCREEN_TILE_SIZE : sizes.messageIcon;
   return (
     <ScreenBody isCentered actions={actions}>
       <Message

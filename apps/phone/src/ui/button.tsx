@@ -1,4 +1,4 @@
-import { radii, sizes, spacing } from '@remote-mac/theme';
+import { opacities, radii, sizes, spacing } from '@remote-mac/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -74,7 +74,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: opacities.disabled },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

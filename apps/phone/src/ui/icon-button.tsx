@@ -1,4 +1,4 @@
-import { radii, sizes } from '@remote-mac/theme';
+import { opacities, radii, sizes } from '@remote-mac/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: opacities.disabled },
 });

@@ -1,4 +1,4 @@
-import type { ConnectionFailure } from '@remote-mac/client';
+import type { ConnectionFailure, HostStatus, SessionEnd } from '@remote-mac/client';
 import type { HostBlocker } from '@remote-mac/protocol';
 import type { LucideIcon } from 'lucide-react-native';
 import Lock from 'lucide-react-native/icons/lock';
@@ -19,6 +19,16 @@ export interface Problem {
   iconColor?: ColorName;
   title: string;
   message: string;
+}
+
+export const EMPTY_NAME_MESSAGE = 'Enter a name.';
+export const FOCUS_FAILED_MESSAGE = 'Another window is in the way on the desktop. Try again.';
+
+/** Whether only pairing again can recover from `reason`. */
+export function needsPairing(
+  reason: HostStatus | SessionEnd,
+): reason is 'revoked' | 'identityChanged' {
+  return reason === 'revoked' || reason === 'identityChanged';
 }
 
 export const CONNECTION_PROBLEMS: Record<ConnectionFailure, Problem> = {

@@ -1,3 +1,4 @@
+import { opacities } from '@remote-mac/theme';
 import {
   Pressable,
   StyleSheet,
@@ -21,4 +22,4 @@ export function Touchable({ style, ...pressableProps }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
+const styles = StyleSheet.create({ pressed: { opacity: opacities.pressed } });

@@ -118,22 +118,22 @@ export class AddressRace {
       onOpen: () => socket.send(handshake.message1),
       onMessage: (bytes) => {
         if (socket === this.winningSocket) this.listener.onMessage(bytes);
-        else this.handleAnswer(socket, address, () => handshake.readMessage2(bytes));
+        else this.handleMessage2(socket, address, () => handshake.readMessage2(bytes));
       },
       onClose: (reason) => this.handleClose(socket, reason),
     });
     this.competingSockets.add(socket);
   }
 
-  private handleAnswer(
+  private handleMessage2(
     socket: HostSocket,
     address: string,
-    readAnswer: () => AnsweredHandshake,
+    readMessage2: () => AnsweredHandshake,
   ): void {
     if (!this.competingSockets.has(socket)) return;
     let handshake: AnsweredHandshake;
     try {
-      handshake = readAnswer();
+      handshake = readMessage2();
     } catch (error) {
       if (!(error instanceof ProtocolError)) throw error;
       this.dropSocket(socket, 'unreachable');

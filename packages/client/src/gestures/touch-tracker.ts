@@ -46,10 +46,10 @@ function updateTouches(
 function classifyPair(pair: FingerPair): FingerPair['kind'] {
   'worklet';
   if (pair.kind !== 'undecided') return pair.kind;
-  const travel = measureDistance(pair.startCenter, pair.center);
-  const spread = Math.abs(pair.distance - pair.startDistance);
-  if (spread >= PINCH_THRESHOLD_POINTS && spread > travel) return 'pinch';
-  if (travel >= PAN_THRESHOLD_POINTS && travel > spread) return 'pan';
+  const centerShift = measureDistance(pair.startCenter, pair.center);
+  const distanceChange = Math.abs(pair.distance - pair.startDistance);
+  if (distanceChange >= PINCH_THRESHOLD_POINTS && distanceChange > centerShift) return 'pinch';
+  if (centerShift >= PAN_THRESHOLD_POINTS && centerShift > distanceChange) return 'pan';
   return 'undecided';
 }
 

@@ -1,4 +1,11 @@
-import type { CancelTimer, Clock, InputMessage, Modifier, NamedKey } from '@remote-mac/protocol';
+import {
+  isCharacterKey,
+  type CancelTimer,
+  type Clock,
+  type InputMessage,
+  type Modifier,
+  type NamedKey,
+} from '@remote-mac/protocol';
 import { proxy } from 'valtio/vanilla';
 
 import type { Unsubscribe } from '../client-services';
@@ -8,7 +15,6 @@ import { MODIFIERS, type ModifierState } from './modifiers';
 import { revertSmartQuote } from './smart-punctuation';
 
 const KEY_REPEAT_INTERVAL_MS = 50;
-const PRINTABLE_CHARACTER_PATTERN = /^[^\p{Cc}\p{Cs}]$/u;
 const NEXT_MODIFIER_STATE: Record<ModifierState, ModifierState> = {
   off: 'oneShot',
   oneShot: 'locked',
@@ -123,7 +129,7 @@ export class InputComposer {
       return this.options.sendInput({ t: 'key', key: namedKey });
     }
     if (namedKey) return this.sendKey(namedKey, modifiers);
-    if (modifiers && deleteCount === 0 && PRINTABLE_CHARACTER_PATTERN.test(insertText)) {
+    if (modifiers && deleteCount === 0 && isCharacterKey(insertText)) {
       return this.sendKey(insertText, modifiers);
     }
     this.options.sendInput({ t: 'text', s: insertText, deleteCount: deleteCount || undefined });

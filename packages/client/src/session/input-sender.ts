@@ -4,12 +4,12 @@ import type { HostChannel } from '../connection/reconnecting-connection';
 import { RequestError } from '../connection/request-error';
 import { assertClipboardSize } from './assert-clipboard-size';
 
-/** Past it, everything that waits is discarded. */
-const MAX_WAITING_INPUT_COUNT = 2000;
+/** Past this count, the whole queue is discarded. */
+const MAX_QUEUED_INPUT_COUNT = 2000;
 /** A code point takes at most two UTF-16 code units. */
 const TEXT_CHUNK_PATTERN = new RegExp(`[^]{1,${MAX_TEXT_LENGTH / 2}}`, 'gu');
 
-interface WaitingInput {
+interface QueuedInput {
   send(): void;
   discard?(): void;
 }
@@ -19,7 +19,7 @@ interface WaitingInput {
  * so later input waits for its reply; otherwise a paste would insert the old text.
  */
 export class InputSender {
-  private waitingInputs: WaitingInput[] = [];
+  private queuedInputs: QueuedInput[] = [];
   private isClipboardPending = false;
   /** From the host's latest `input.refused`. */
   inputEpoch = 0;
@@ -61,8 +61,8 @@ export class InputSender {
 
   /** Input is never replayed. */
   discardInput(): void {
-    const discardedInputs = this.waitingInputs;
-    this.waitingInputs = [];
+    const discardedInputs = this.queuedInputs;
+    this.queuedInputs = [];
     for (const input of discardedInputs) input.discard?.();
     this.onDiscard();
   }
@@ -76,15 +76,15 @@ export class InputSender {
     });
   }
 
-  private enqueueInput(input: WaitingInput): void {
-    this.waitingInputs.push(input);
-    if (this.waitingInputs.length > MAX_WAITING_INPUT_COUNT) this.discardInput();
+  private enqueueInput(input: QueuedInput): void {
+    this.queuedInputs.push(input);
+    if (this.queuedInputs.length > MAX_QUEUED_INPUT_COUNT) this.discardInput();
     this.flushInput();
   }
 
   private flushInput(): void {
-    while (!this.isClipboardPending && this.waitingInputs.length > 0)
-      this.waitingInputs.shift()?.send();
+    while (!this.isClipboardPending && this.queuedInputs.length > 0)
+      this.queuedInputs.shift()?.send();
   }
 }
 

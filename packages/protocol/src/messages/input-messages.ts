@@ -28,6 +28,13 @@ export function isNamedKey(key: string): key is NamedKey {
   return namedKeySchema.safeParse(key).success;
 }
 
+const CHARACTER_KEY_PATTERN = /^[^\p{Cc}\p{Cs}]$/u;
+
+/** Whether `text` is one printable code point, which a `key` message can carry. */
+export function isCharacterKey(text: string): boolean {
+  return CHARACTER_KEY_PATTERN.test(text);
+}
+
 const modifiersSchema = z.array(modifierSchema).max(4).optional();
 /** The host drops input whose epoch is older than that of its latest `input.refused`. */
 const inputEpochSchema = z.int().nonnegative().optional();
@@ -64,7 +71,7 @@ const textMessageSchema = z.object({
 /** One press and release of a named key, or of the key that types the character `key`. */
 const keyMessageSchema = z.object({
   t: z.literal('key'),
-  key: z.union([namedKeySchema, z.string().regex(/^[^\p{Cc}\p{Cs}]$/u)]),
+  key: z.union([namedKeySchema, z.string().regex(CHARACTER_KEY_PATTERN)]),
   modifiers: modifiersSchema,
   inputEpoch: inputEpochSchema,
 });

@@ -1,7 +1,7 @@
 import { RequestError } from '@remote-mac/client';
 import { MAX_CLIPBOARD_BYTES } from '@remote-mac/protocol';
 
-export interface Outcome {
+export interface TransferOutcome {
   tone: 'success' | 'warning' | 'danger';
   message: string;
 }
@@ -19,7 +19,7 @@ export function formatByteCount(byteCount: number): string {
 
 export const CLIPBOARD_LIMIT_TEXT = formatByteCount(MAX_CLIPBOARD_BYTES);
 
-export function describeReadFailure(error: unknown): Outcome {
+export function describeReadFailure(error: unknown): TransferOutcome {
   switch (error instanceof RequestError ? error.code : null) {
     case 'CLIPBOARD_NOT_TEXT':
       return {

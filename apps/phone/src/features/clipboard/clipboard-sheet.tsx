@@ -12,7 +12,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useClient } from '../../contexts';
 import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
-import { CLIPBOARD_LIMIT_TEXT, formatByteCount, type Outcome } from './clipboard-outcome';
+import { CLIPBOARD_LIMIT_TEXT, formatByteCount, type TransferOutcome } from './clipboard-outcome';
 import { TransferCard } from './transfer-card';
 import {
   useIncomingText,
@@ -48,7 +48,7 @@ function OutgoingCard(outgoing: OutgoingText) {
   const byteCount = useMemo(() => countUtf8Bytes(text), [text]);
   const isTooLarge = byteCount > MAX_CLIPBOARD_BYTES;
   const canSend = text !== '' && !isTooLarge;
-  const sizeOutcome: Outcome = {
+  const sizeOutcome: TransferOutcome = {
     tone: 'danger',
     message: `Too large to send: ${formatByteCount(byteCount)}, and the limit is ${CLIPBOARD_LIMIT_TEXT}.`,
   };

@@ -7,7 +7,7 @@ import { Text } from '../../ui/text';
 import { ThemedTextInput } from '../../ui/text-field';
 import { useColors } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
-import type { Outcome } from './clipboard-outcome';
+import type { TransferOutcome } from './clipboard-outcome';
 
 /** A native text view lays out all of its text on the UI thread, which takes seconds for 1 MB. */
 const MAX_EDITABLE_LENGTH = 10_000;
@@ -18,7 +18,7 @@ interface Props extends PropsWithChildren {
   sizeText: string;
   text: string;
   placeholder: string;
-  outcome: Outcome | null;
+  outcome: TransferOutcome | null;
   /** Without it, the text is read-only. */
   onChangeText?: (text: string) => void;
 }

@@ -2,7 +2,7 @@ import { createPasteMessage, type HostController, type Session } from '@remote-m
 import { useState } from 'react';
 
 import { useServices } from '../../contexts';
-import { describeReadFailure, type Outcome } from './clipboard-outcome';
+import { describeReadFailure, type TransferOutcome } from './clipboard-outcome';
 
 /** The text on its way to the desktop. It survives a failed send and a closed sheet. */
 export function useOutgoingText(
@@ -12,7 +12,7 @@ export function useOutgoingText(
 ) {
   const services = useServices();
   const [text, setText] = useState('');
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const [outcome, setOutcome] = useState<TransferOutcome | null>(null);
   const [pendingAction, setPendingAction] = useState<'send' | 'sendAndPaste' | null>(null);
 
   function editText(nextText: string) {
@@ -64,7 +64,7 @@ export function useOutgoingText(
 export function useIncomingText(session: Session) {
   const services = useServices();
   const [text, setText] = useState('');
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const [outcome, setOutcome] = useState<TransferOutcome | null>(null);
   const [isFetching, setIsFetching] = useState(false);
 
   async function fetchText() {

@@ -10,15 +10,11 @@ import { Button } from '../../ui/button';
 import { Card, Separator } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { IconTile } from '../../ui/icon-tile';
+import { needsPairing } from '../../ui/problems';
 import { StatusLabel } from '../../ui/status-label';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
-import {
-  describeLastConnection,
-  getHostTile,
-  HOST_STATUSES,
-  isTrustBroken,
-} from './host-presentation';
+import { describeLastConnection, getHostTile, HOST_STATUSES } from './host-presentation';
 import type { HostSnapshot } from './use-host';
 
 interface Props {
@@ -28,7 +24,7 @@ interface Props {
   onRemove(): void;
 }
 
-const BROKEN_TRUST_NOTES = {
+const PAIR_AGAIN_REASONS = {
   revoked: 'It no longer trusts this phone',
   identityChanged: 'It answered with a different key',
 };
@@ -54,7 +50,7 @@ export function HostCard({ host, nowEpochMs, onRemove }: Props) {
             </Text>
             <StatusLabel
               {...status}
-              detail={isTrustBroken(host.status) ? undefined : host.lastAddress}
+              detail={needsPairing(host.status) ? undefined : host.lastAddress}
             />
             <Text variant="secondary" color="textSecondary">
               {lastConnection}
@@ -76,11 +72,11 @@ export function HostCard({ host, nowEpochMs, onRemove }: Props) {
 
 function HostAction({ host }: { host: HostSnapshot }) {
   const navigation = useRootNavigation();
-  if (isTrustBroken(host.status)) {
+  if (needsPairing(host.status)) {
     return (
       <Footer>
         <Text variant="secondary" color="textSecondary" style={styles.footerText}>
-          {BROKEN_TRUST_NOTES[host.status]}
+          {PAIR_AGAIN_REASONS[host.status]}
         </Text>
         <Button
           label="Pair again"

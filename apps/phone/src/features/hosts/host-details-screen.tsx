@@ -30,7 +30,7 @@ export function HostDetailsScreen({ navigation, route }: RouteProps<'HostDetails
   const { removeHost, errorMessage } = useRemoveHost();
   if (!host || !client.hosts.findHost(hostId)) return <Screen />;
 
-  const removeAndLeave = async () => {
+  const removeHostAndGoBack = async () => {
     await removeHost(host);
     if (!client.hosts.findHost(hostId)) navigation.goBack();
   };
@@ -65,7 +65,7 @@ export function HostDetailsScreen({ navigation, route }: RouteProps<'HostDetails
           label="Remove this desktop"
           icon={Trash}
           variant="destructive"
-          onPress={removeAndLeave}
+          onPress={removeHostAndGoBack}
           style={styles.removeButton}
         />
       </ScreenBody>

@@ -4,12 +4,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import Laptop from 'lucide-react-native/icons/laptop';
 import Monitor from 'lucide-react-native/icons/monitor';
 
-import { CONNECTION_PROBLEMS } from '../../ui/problems';
+import { CONNECTION_PROBLEMS, needsPairing } from '../../ui/problems';
 import type { Status } from '../../ui/status-label';
 import type { ColorName } from '../../ui/theme';
 
 const MINUTE_MS = 60_000;
-const LAPTOP_NAME = /book|laptop|thinkpad/i;
+const LAPTOP_NAME_PATTERN = /book|laptop|thinkpad/i;
 
 export const HOST_STATUSES: Record<HostStatus, Status> = {
   unknown: { label: 'Checking…', color: 'textSecondary' },
@@ -19,19 +19,15 @@ export const HOST_STATUSES: Record<HostStatus, Status> = {
   identityChanged: { label: CONNECTION_PROBLEMS.identityChanged.title, color: 'danger' },
 };
 
-export function isTrustBroken(status: HostStatus): status is 'revoked' | 'identityChanged' {
-  return status === 'revoked' || status === 'identityChanged';
-}
-
 export function getDeviceIcon(hostName: string): LucideIcon {
-  return LAPTOP_NAME.test(hostName) ? Laptop : Monitor;
+  return LAPTOP_NAME_PATTERN.test(hostName) ? Laptop : Monitor;
 }
 
 export function getHostTile({ hostName, status }: Pick<Host, 'hostName' | 'status'>): {
   icon: LucideIcon;
   color: ColorName;
 } {
-  if (isTrustBroken(status)) return { icon: CONNECTION_PROBLEMS[status].icon, color: 'danger' };
+  if (needsPairing(status)) return { icon: CONNECTION_PROBLEMS[status].icon, color: 'danger' };
   return { icon: getDeviceIcon(hostName), color: status === 'online' ? 'accent' : 'textSecondary' };
 }
 

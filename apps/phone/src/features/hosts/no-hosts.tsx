@@ -16,7 +16,7 @@ const MIN_HEIGHT_WITH_PICTURE = 760;
 
 export function NoHosts() {
   const navigation = useRootNavigation();
-  const hasRoomForPicture = useWindowDimensions().height >= MIN_HEIGHT_WITH_PICTURE;
+  const shouldShowPicture = useWindowDimensions().height >= MIN_HEIGHT_WITH_PICTURE;
   return (
     <ScreenBody
       isCentered
@@ -36,7 +36,7 @@ export function NoHosts() {
       }
     >
       <Message
-        picture={hasRoomForPicture && <DevicesPicture />}
+        picture={shouldShowPicture && <DevicesPicture />}
         title="No desktops paired"
         message="Use any app on your Mac from this phone. No account, and no cloud in between."
       />

@@ -20,12 +20,12 @@ export class AppLock implements AppStateSource {
   /** `settings` is read again each time the app enters the background. */
   startWatching(settings: Pick<Settings, 'biometricLockEnabled'>): Unsubscribe {
     const { appState } = this.services;
-    this.promptIfDue();
+    this.promptIfPending();
     return appState.subscribe((state) => {
       // Android's passcode prompt is another activity, which puts this app in the background.
       const hasLeftApp = state === 'background' && !this.isAuthenticating;
       if (hasLeftApp && settings.biometricLockEnabled) this.lockApp();
-      this.promptIfDue();
+      this.promptIfPending();
       this.notifyListeners();
     });
   }
@@ -60,7 +60,7 @@ export class AppLock implements AppStateSource {
     Keyboard.dismiss();
   }
 
-  private promptIfDue(): void {
+  private promptIfPending(): void {
     if (this.shouldPrompt && this.services.appState.getState() === 'active') void this.unlockApp();
   }
 

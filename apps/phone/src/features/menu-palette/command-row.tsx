@@ -1,5 +1,5 @@
 import { splitTitle, type MenuMatch } from '@remote-mac/client';
-import { sizes, spacing } from '@remote-mac/theme';
+import { opacities, sizes, spacing } from '@remote-mac/theme';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: opacities.disabled },
   labels: { flex: 1 },
   title: { fontFamily: FONT_FAMILIES.medium },
   shortcut: { paddingHorizontal: spacing.sm, paddingVertical: 3, borderRadius: spacing.sm },

@@ -7,8 +7,8 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BlockingState } from '../../ui/blocking-state';
+import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { PaletteList } from './palette-list';
 import { createBrowseRows, createSearchRows, formatMenuPath } from './palette-rows';
@@ -25,7 +25,6 @@ interface Props {
 
 /** The menu tree, or the matches while `query` is not empty. */
 export function PaletteBrowser({ items, recentIds, query, runningId, onRunCommand }: Props) {
-  const colors = useColors();
   const [path, setPath] = useState<string[]>([]);
   const isSearching = query !== '';
   // Indexing waits until the tree is on screen.
@@ -57,7 +56,7 @@ export function PaletteBrowser({ items, recentIds, query, runningId, onRunComman
           onPress={() => setPath(path.slice(0, -1))}
           style={styles.breadcrumb}
         >
-          <ChevronLeft size={20} color={colors.accent} />
+          <Icon icon={ChevronLeft} color="accent" />
           <Text variant="label" color="accent" numberOfLines={1} style={styles.path}>
             {formatMenuPath(path)}
           </Text>

@@ -3,6 +3,7 @@ import type { MenuItem } from '@remote-mac/protocol';
 import { useState } from 'react';
 
 import { useServices } from '../../contexts';
+import { FOCUS_FAILED_MESSAGE } from '../../ui/problems';
 
 function describeFailure(error: unknown, title: string): string {
   switch (error instanceof RequestError ? error.code : null) {
@@ -11,7 +12,7 @@ function describeFailure(error: unknown, title: string): string {
     case 'MENU_ITEM_STALE':
       return 'The menus have changed. Choose the command again.';
     case 'FOCUS_FAILED':
-      return 'Another window is in the way on the desktop. Try again.';
+      return FOCUS_FAILED_MESSAGE;
     default:
       return `The desktop didn’t confirm “${title}”. Check the window before you run it again.`;
   }

@@ -1,4 +1,5 @@
 import type { Pairing, PairingStep } from '@remote-mac/client';
+import { sizes } from '@remote-mac/theme';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useEffect, useState } from 'react';
@@ -85,7 +86,7 @@ function ScannedStep({ pairing, step }: ScannedStepProps) {
           onSaved={() => navigation.popTo('Tabs', { screen: 'Hosts' })}
         >
           <Message
-            picture={<IconTile icon={CircleCheck} color="success" size={84} />}
+            picture={<IconTile icon={CircleCheck} color="success" size={sizes.messageIcon} />}
             title="Paired"
             message="Give this desktop a name you’ll recognize."
           />

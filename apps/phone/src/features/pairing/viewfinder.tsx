@@ -15,7 +15,7 @@ import { useAppState } from '../../use-app-state';
 import { PairFrame } from './pair-frame';
 
 const MAX_FRAME_SIZE = 256;
-const FRAME_SHARE_OF_HEIGHT = 0.36;
+const FRAME_HEIGHT_RATIO = 0.36;
 const CORNERS_PATH =
   'M1 22V12A11 11 0 0 1 12 1h10M78 1h10a11 11 0 0 1 11 11v10M99 78v10a11 11 0 0 1-11 11H78M22 99H12A11 11 0 0 1 1 88V78';
 
@@ -26,7 +26,7 @@ export function Viewfinder(scannerProps: Pick<ScannerProps, 'onScan' | 'onUnavai
   const isFocused = useIsFocused();
   const isInForeground = useAppState() !== 'background';
   const isShortScreen = useIsShortScreen();
-  const frameSize = Math.min(MAX_FRAME_SIZE, useWindowDimensions().height * FRAME_SHARE_OF_HEIGHT);
+  const frameSize = Math.min(MAX_FRAME_SIZE, useWindowDimensions().height * FRAME_HEIGHT_RATIO);
 
   const corners = (
     <Svg width={frameSize} height={frameSize} viewBox="0 0 100 100" aria-hidden>
@@ -54,7 +54,7 @@ export function Viewfinder(scannerProps: Pick<ScannerProps, 'onScan' | 'onUnavai
         isActive={isFocused && isInForeground}
         style={StyleSheet.absoluteFill}
       />
-      <Shade />
+      <GradientScrim />
       <PairFrame isTransparent>
         <ScreenBody isCentered actions={!isShortScreen && setupButton}>
           <View style={styles.centered}>{corners}</View>
@@ -71,19 +71,19 @@ export function Viewfinder(scannerProps: Pick<ScannerProps, 'onScan' | 'onUnavai
 }
 
 /** Darkens the camera's picture behind the header and the button, so that they are readable on a bright scene. */
-function Shade() {
+function GradientScrim() {
   const { background } = useColors();
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} aria-hidden>
       <Defs>
-        <LinearGradient id="shade" x1={0} y1={0} x2={0} y2={1}>
+        <LinearGradient id="scrim" x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0.1} stopColor={background} stopOpacity={0.8} />
           <Stop offset={0.3} stopColor={background} stopOpacity={0.1} />
           <Stop offset={0.7} stopColor={background} stopOpacity={0.1} />
           <Stop offset={0.88} stopColor={background} stopOpacity={0.88} />
         </LinearGradient>
       </Defs>
-      <Rect width="100%" height="100%" fill="url(#shade)" />
+      <Rect width="100%" height="100%" fill="url(#scrim)" />
     </Svg>
   );
 }

@@ -1,6 +1,6 @@
 import type { HostController } from '@remote-mac/client';
 import { MAX_WINDOW_COUNT } from '@remote-mac/protocol';
-import { spacing } from '@remote-mac/theme';
+import { sizes, spacing } from '@remote-mac/theme';
 import { FlashList } from '@shopify/flash-list';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -102,13 +102,13 @@ function NoCards({ query }: { query: string }) {
     <View style={styles.empty}>
       {query === '' ? (
         <Message
-          picture={<IconTile icon={AppWindow} size={84} />}
+          picture={<IconTile icon={AppWindow} size={sizes.messageIcon} />}
           title="No open windows"
           message="Open an app on the desktop, and it shows up here."
         />
       ) : (
         <Message
-          picture={<IconTile icon={SearchX} color="textSecondary" size={84} />}
+          picture={<IconTile icon={SearchX} color="textSecondary" size={sizes.messageIcon} />}
           title="No match"
           message={`No app or window is named “${query}”. Check the spelling, or try fewer words.`}
         />

@@ -18,14 +18,14 @@ export function SessionScreen({ controller, ...navigation }: Props) {
 
   useEffect(() => {
     // The last session stays on screen while the route animates out.
-    function adoptSession() {
+    function showCurrentSession() {
       const { session } = sessionState;
       setCurrent((previous) =>
         !session || session === previous.session ? previous : { session, key: previous.key + 1 },
       );
     }
-    adoptSession();
-    return subscribe(sessionState, adoptSession);
+    showCurrentSession();
+    return subscribe(sessionState, showCurrentSession);
   }, [sessionState]);
 
   useEffect(() => {

@@ -3,6 +3,7 @@ import { MAX_NAME_LENGTH } from '@remote-mac/protocol';
 
 import { useClient } from '../../contexts';
 import type { RouteProps } from '../../navigation/routes';
+import { EMPTY_NAME_MESSAGE } from '../../ui/problems';
 import { Screen } from '../../ui/screen';
 import { StackHeader } from '../../ui/screen-header';
 import { SingleFieldForm } from '../../ui/single-field-form';
@@ -19,7 +20,7 @@ export function RenamePhoneScreen({ navigation }: RouteProps<'RenamePhone'>) {
         inputProps={{ autoFocus: true, autoCapitalize: 'words', maxLength: MAX_NAME_LENGTH }}
         saveText={(displayName) => settings.updateSettings({ displayName })}
         describeInputError={(error) =>
-          error instanceof StorageError ? undefined : 'Enter a name.'
+          error instanceof StorageError ? undefined : EMPTY_NAME_MESSAGE
         }
         onSaved={navigation.goBack}
       />

@@ -37,7 +37,7 @@ interface Props {
   onDisconnect(): void;
 }
 
-/** The controls at the bottom of the screen. They ride on top of the keyboard. */
+/** The controls at the bottom of the screen. They stay above the keyboard. */
 export function ControlDock(props: Props) {
   const { controller, session, composer, viewportSize, height, panel, onPanelChange } = props;
   const colors = useColors();

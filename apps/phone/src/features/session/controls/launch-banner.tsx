@@ -13,12 +13,12 @@ import { useAnnouncement } from '../../../ui/use-announcement';
 import { FloatingSurface } from '../floating-surface';
 
 /** A longer name would push the rest of the message out of the banner's two lines. */
-const MAX_NAME_LENGTH = 20;
+const MAX_APP_NAME_LENGTH = 20;
 
-function truncateName(appName: string): string {
+function truncateAppName(appName: string): string {
   const characters = [...appName];
-  if (characters.length <= MAX_NAME_LENGTH) return appName;
-  return `${characters.slice(0, MAX_NAME_LENGTH - 1).join('')}…`;
+  if (characters.length <= MAX_APP_NAME_LENGTH) return appName;
+  return `${characters.slice(0, MAX_APP_NAME_LENGTH - 1).join('')}…`;
 }
 
 /** Offers an app that has just been launched on the host. It never switches by itself. */
@@ -27,7 +27,7 @@ export function LaunchBanner({ controller }: { controller: HostController }) {
   const { launchedWindow } = useSnapshot(windows.state);
   const { icons } = useSnapshot(images.state);
   const message = launchedWindow
-    ? `${truncateName(launchedWindow.appName)} just launched`
+    ? `${truncateAppName(launchedWindow.appName)} just launched`
     : undefined;
   useAnnouncement(message);
 

@@ -5,11 +5,12 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../../contexts';
 import { Notice } from '../../../ui/notice';
+import { FOCUS_FAILED_MESSAGE } from '../../../ui/problems';
 import { FloatingSurface } from '../floating-surface';
 
 const NOTICE_VISIBLE_MS = 5_000;
 const MESSAGES: Partial<Record<ErrorCode, string>> = {
-  FOCUS_FAILED: 'Another window is in the way on the desktop. Try again.',
+  FOCUS_FAILED: FOCUS_FAILED_MESSAGE,
   INPUT_QUEUE_FULL: 'The desktop couldn’t keep up. Check what arrived, then continue.',
   UNSUPPORTED: 'This window doesn’t support that action.',
 };

@@ -16,7 +16,7 @@ const HANDLE_SIZE = sizes.touchTarget + 2;
 interface Props {
   /** The area within which the handle moves. */
   areaSize: Size;
-  /** From 0 to 1 on each axis, so that the handle keeps its place when the area changes. */
+  /** From 0 to 1 on each axis, so that the handle keeps its relative position when the area changes. */
   position: SharedValue<Point>;
   onExpand(): void;
 }

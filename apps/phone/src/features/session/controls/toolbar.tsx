@@ -18,7 +18,7 @@ const MIN_WIDTH_FOR_GAPS = 370;
 
 interface Props {
   panel: Panel | null;
-  /** Given for a simulator, where Home takes the place of the layout menu. */
+  /** Given for a simulator, where Home replaces the layout menu. */
   onHome?: () => void;
   onPanelChange(panel: Panel | null): void;
   onSwitchApp(): void;

@@ -1,4 +1,5 @@
 import type { Session, SessionEnd } from '@remote-mac/client';
+import { SESSION_RESUME_TIMEOUT_MS } from '@remote-mac/protocol';
 import Pause from 'lucide-react-native/icons/pause';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -11,7 +12,8 @@ import { useServices } from '../../../contexts';
 import { BlockingState } from '../../../ui/blocking-state';
 import { Button } from '../../../ui/button';
 import { IconTile } from '../../../ui/icon-tile';
-import { BLOCKER_PROBLEMS, type Problem } from '../../../ui/problems';
+import { OpenSettingsButton } from '../../../ui/open-settings-button';
+import { BLOCKER_PROBLEMS, needsPairing, type Problem } from '../../../ui/problems';
 import { useColors } from '../../../ui/theme';
 import { VpnHint } from '../../../ui/vpn-hint';
 import { useAppState } from '../../../use-app-state';
@@ -37,7 +39,7 @@ export function StatusOverlay({ session, ...actions }: Actions & { session: Sess
         isOpaque
         picture={<IconTile icon={Pause} />}
         title="Paused"
-        message="Come back within 30 seconds to continue."
+        message={`Come back within ${SESSION_RESUME_TIMEOUT_MS / 1000} seconds to continue.`}
       />
     );
   }
@@ -93,8 +95,7 @@ function EndedState({
   useEffect(() => handleEnd(), []);
 
   if (!problem) return null;
-  const needsPairing = reason === 'revoked' || reason === 'identityChanged';
-  const actions = needsPairing ? (
+  const actions = needsPairing(reason) ? (
     <>
       <Button label="Pair again" icon={ScanLine} onPress={onPairAgain} />
       <Button label="Back to hosts" variant="plain" onPress={onDisconnect} />
@@ -102,13 +103,7 @@ function EndedState({
   ) : (
     <>
       <Button label="Reconnect" icon={RotateCw} onPress={onReconnect} />
-      {reason === 'localNetworkDenied' && (
-        <Button
-          label="Open settings"
-          variant="tinted"
-          onPress={() => services.openSystemSettings()}
-        />
-      )}
+      {reason === 'localNetworkDenied' && <OpenSettingsButton variant="tinted" />}
       <Button label="Back to apps" variant="plain" onPress={onExit} />
     </>
   );

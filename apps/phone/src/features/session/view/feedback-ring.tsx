@@ -32,12 +32,12 @@ export function FeedbackRing({ feedback, viewportWidth }: Props) {
   }));
   const labelPlacement = useAnimatedStyle(() => {
     const { x, y } = position.get();
-    const hasRoomAbove = y > LABEL_DISTANCE + LABEL_HEIGHT;
+    const isLabelAbove = y > LABEL_DISTANCE + LABEL_HEIGHT;
     return {
       opacity: opacity.get(),
       transform: [
         { translateX: clampNumber(x - LABEL_WIDTH / 2, 0, viewportWidth - LABEL_WIDTH) },
-        { translateY: hasRoomAbove ? y - LABEL_DISTANCE : y + LABEL_DISTANCE },
+        { translateY: isLabelAbove ? y - LABEL_DISTANCE : y + LABEL_DISTANCE },
       ],
     };
   });

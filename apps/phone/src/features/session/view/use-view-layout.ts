@@ -14,6 +14,8 @@ import type { Size } from '@remote-mac/protocol';
 import { useEffect, useMemo } from 'react';
 import { useSnapshot } from 'valtio';
 
+const SCALE_TOLERANCE = 1e-6;
+
 export interface ZoomableLayout extends ViewLayout {
   /** The scale at zoom 1. */
   layoutScale: number;
@@ -56,7 +58,7 @@ export function useViewLayout(
 
   // The video's resolution follows the session's zoom, so that has to be the zoom on screen.
   const isZoomOutOfRange =
-    geometry !== null && Math.abs(layout.scale - layout.layoutScale * zoom) > 1e-6;
+    geometry !== null && Math.abs(layout.scale - layout.layoutScale * zoom) > SCALE_TOLERANCE;
   useEffect(() => {
     if (isZoomOutOfRange) session.setView({ layoutMode, zoom: layout.scale / layout.layoutScale });
   }, [session, isZoomOutOfRange, layoutMode, layout]);
