@@ -23,7 +23,7 @@ const VIEWPORT_VARIANTS = {
 const MAX_SETTLE_ATTEMPT_COUNT = 6;
 
 export const test = browserTest.extend<{ captureScreen: CaptureScreen }>({
-  companionOptions: [{ hostName: 'MacBook Pro' }, { option: true }],
+  companionOptions: { hostName: 'MacBook Pro' },
 
   async phone({ phone }, provideFixture) {
     await provideFixture(new Phone(phone.page, { hasSystemBars: true }));
