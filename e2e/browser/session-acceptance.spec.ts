@@ -1,10 +1,8 @@
 import { expectNoSeriousViolations } from './support/accessibility';
-import { PHONE_VIEWPORT } from './support/create-config';
+import { LANDSCAPE_VIEWPORT, PHONE_VIEWPORT } from './support/create-config';
 import { expect, test } from './support/fixtures';
 import { expectPressAt, listPresses } from './support/session-input';
 import { openSession } from './support/session-page';
-
-const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
 
 test('acceptance check 6: a picked editor window fills the screen and shows its latency', async ({
   phone,

@@ -1,6 +1,6 @@
 import { createPairingCode, revokeAllDevices } from '../browser/support/pairing';
 import { expect, test } from './fixtures';
-import { LONG_NAME, openWithThreeHosts } from './sample-hosts';
+import { LONG_NAME, openWithThreeHosts, UNKNOWN_HOST_KEY } from './sample-hosts';
 
 test('empty Hosts and setup steps', async ({ phone, captureScreen }) => {
   await phone.openApp();
@@ -68,7 +68,7 @@ test('identity changed', async ({ phone, page, companion, captureScreen }) => {
     for (const [key, value] of Object.entries(localStorage)) {
       localStorage.setItem(key, value.replace(/(?<="hostPublicKey":")[^"]+/, otherKey));
     }
-  }, Buffer.alloc(32, 7).toString('base64'));
+  }, UNKNOWN_HOST_KEY);
   await page.reload();
   await expect(phone.getButton(/, Host identity changed, /)).toBeVisible();
   await captureScreen('hosts-identity-changed');

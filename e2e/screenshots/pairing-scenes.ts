@@ -7,7 +7,7 @@ import { answerApproval, createPairingCode } from '../browser/support/pairing';
 import type { Phone } from '../browser/support/phone';
 import { failStorageWrites } from './fail-storage-writes';
 import { expect, test } from './fixtures';
-import { CLOSED_PORT } from './sample-hosts';
+import { CLOSED_PORT, UNKNOWN_HOST_KEY } from './sample-hosts';
 
 async function openScanner(phone: Phone): Promise<void> {
   await phone.openApp();
@@ -76,7 +76,7 @@ test('refused codes', async ({ phone, companion, captureScreen }) => {
     ['pair-unreachable', createPairingCode(companion, { port: CLOSED_PORT }), /^Can’t reach/],
     [
       'pair-identity-changed',
-      createPairingCode(companion, { hostPublicKey: Buffer.alloc(32, 7).toString('base64') }),
+      createPairingCode(companion, { hostPublicKey: UNKNOWN_HOST_KEY }),
       'Host identity changed',
     ],
   ] as const;

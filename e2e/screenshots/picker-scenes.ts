@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { MAX_WINDOW_COUNT } from '@remote-mac/protocol';
 
 import { expect, test } from './fixtures';
+import { listBlockers } from './list-blockers';
 import { LONG_NAME, openWithThreeHosts } from './sample-hosts';
 
 async function waitForImages(page: Page, imageCount: number): Promise<void> {
@@ -55,32 +56,13 @@ test('relaunch and resume', async ({ phone, page, companion, desktop, captureScr
 });
 
 test('blockers', async ({ phone, companion, desktop, captureScreen }) => {
-  const scenes: [string, RegExp, (isOn: boolean) => void][] = [
-    ['picker-locked', /is locked$/, (isOn) => desktop.setLocked(isOn)],
-    ['picker-asleep', /is asleep$/, (isOn) => desktop.setAsleep(isOn)],
-    [
-      'picker-screen-recording-missing',
-      /^Screen Recording/,
-      (isOn) => desktop.setPermission('screenRecording', isOn ? 'denied' : 'granted'),
-    ],
-    [
-      'picker-accessibility-missing',
-      /^Accessibility/,
-      (isOn) => desktop.setPermission('accessibility', isOn ? 'denied' : 'granted'),
-    ],
-    [
-      'picker-pairing-in-progress',
-      /is pairing a phone$/,
-      (isOn) => (isOn ? companion.createOffer() : companion.cancelOffer()),
-    ],
-  ];
   await phone.openPaired(companion);
   await phone.openPicker();
-  for (const [name, heading, setBlocker] of scenes) {
-    setBlocker(true);
+  for (const { name, heading, setActive } of listBlockers(companion, desktop)) {
+    setActive(true);
     await expect(phone.getHeading(heading)).toBeVisible();
-    await captureScreen(name);
-    setBlocker(false);
+    await captureScreen(`picker-${name}`);
+    setActive(false);
   }
 });
 

@@ -10,8 +10,10 @@ export const LONG_NAME = 'Upstairs office build-and-release 16-inch MacBook Pro 
 const DAY_MS = 24 * 60 * 60_000;
 /** Reserved, so nothing on loopback listens on it. */
 export const CLOSED_PORT = 1;
+/** A well-formed public key that no companion has. */
+export const UNKNOWN_HOST_KEY = Buffer.alloc(32, 7).toString('base64');
 
-function createAbsentHost(
+function createUnreachableHost(
   template: Host,
   name: string,
   ageDays: number,
@@ -45,12 +47,12 @@ export async function openWithThreeHosts(phone: Phone, companion: Companion): Pr
     },
   });
   await hosts.saveHost(
-    createAbsentHost(host, 'Office Mac mini', 1, {
+    createUnreachableHost(host, 'Office Mac mini', 1, {
       addresses: ['100.88.12.7'],
       lastAddress: '100.88.12.7',
     }),
   );
-  await hosts.saveHost(createAbsentHost(host, 'Studio iMac', 21, { status: 'revoked' }));
+  await hosts.saveHost(createUnreachableHost(host, 'Studio iMac', 21, { status: 'revoked' }));
   await phone.copyStorage(nodeClient);
   await phone.openApp();
   await expect(phone.getButton(/, Online, /)).toBeVisible();

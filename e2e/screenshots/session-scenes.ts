@@ -8,6 +8,7 @@ import {
 import { revokeAllDevices } from '../browser/support/pairing';
 import { openSession } from '../browser/support/session-page';
 import { expect, test } from './fixtures';
+import { listBlockers } from './list-blockers';
 import { LONG_NAME } from './sample-hosts';
 
 const EDITOR = /^Editor, /;
@@ -156,31 +157,16 @@ test('clipboard', async ({ phone, page, companion, desktop, captureScreen }) => 
 test('interruptions', async ({ phone, companion, desktop, captureScreen }) => {
   await phone.openPaired(companion);
   const session = await openSession(phone, EDITOR);
-  const scenes: [string, RegExp, (isOn: boolean) => unknown][] = [
-    ['paused', /^Paused$/, (isOn) => phone.setAppState(isOn ? 'inactive' : 'active')],
-    ['locked', /is locked$/, (isOn) => desktop.setLocked(isOn)],
-    ['asleep', /is asleep$/, (isOn) => desktop.setAsleep(isOn)],
-    [
-      'screen-recording-missing',
-      /^Screen Recording/,
-      (isOn) => desktop.setPermission('screenRecording', isOn ? 'denied' : 'granted'),
-    ],
-    [
-      'accessibility-missing',
-      /^Accessibility/,
-      (isOn) => desktop.setPermission('accessibility', isOn ? 'denied' : 'granted'),
-    ],
-    [
-      'pairing-in-progress',
-      /pairing a phone$/,
-      (isOn) => (isOn ? companion.createOffer() : companion.cancelOffer()),
-    ],
-  ];
-  for (const [name, heading, setCondition] of scenes) {
-    await setCondition(true);
+  const pause = {
+    name: 'paused',
+    heading: /^Paused$/,
+    setActive: (isActive: boolean) => phone.setAppState(isActive ? 'inactive' : 'active'),
+  };
+  for (const { name, heading, setActive } of [pause, ...listBlockers(companion, desktop)]) {
+    await setActive(true);
     await expect(phone.getHeading(heading)).toBeVisible();
     await captureScreen(`session-${name}`, { isMainScreen: name === 'locked' });
-    await setCondition(false);
+    await setActive(false);
     await expect(session.latency).toBeVisible();
   }
 

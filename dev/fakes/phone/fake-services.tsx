@@ -16,6 +16,7 @@ import type {
 } from '../../../apps/phone/src/services';
 import { FakeAppState, FakeNetworkStatus } from '../client/fake-device-state';
 import { MemoryNetwork } from '../client/memory-network';
+import { PHONE_DECODER_LIMITS } from '../client/recording-sink';
 import { FakeClock } from '../fake-clock';
 import { FakeDiagnostics } from '../fake-diagnostics';
 import { MemoryStorage } from '../memory-storage';
@@ -63,7 +64,7 @@ class FakeBiometrics implements Biometrics {
 }
 
 class FakeVideoDecoder implements VideoDecoder {
-  readonly limits = { maxWidth: 4096, maxHeight: 4096, maxPixelCount: 4096 * 2304 };
+  readonly limits = PHONE_DECODER_LIMITS;
   readonly frames: VideoFrame[] = [];
   readonly View: VideoDecoder['View'] = ({ style }) => <View testID="video-view" style={style} />;
   isReleased = false;

@@ -5,12 +5,13 @@ import type {
   VideoDecoder as PhoneVideoDecoder,
   VideoDecoderListener,
 } from '../../../apps/phone/src/services';
+import { PHONE_DECODER_LIMITS } from '../../fakes/client/recording-sink';
 
 /** High profile, level 5.2. Without a `description`, the stream is Annex B. */
 const DECODER_CONFIG: VideoDecoderConfig = { codec: 'avc1.640034', optimizeForLatency: true };
 
 export class WebCodecsDecoder implements PhoneVideoDecoder {
-  readonly limits = { maxWidth: 4096, maxHeight: 4096, maxPixelCount: 4096 * 2304 };
+  readonly limits = PHONE_DECODER_LIMITS;
   private readonly canvas = document.createElement('canvas');
   private decoder: VideoDecoder | null = null;
   private frameIndex = 0;

@@ -37,14 +37,14 @@ export const test = baseTest.extend<Fixtures, { uiDirectory: string }>({
 
   // Fails the test on an uncaught error, a policy violation or a dialog that WKWebView would ignore.
   async companionWindow({ page, host }, provideFixture) {
-    const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(error.message));
-    page.on('dialog', (dialog) => problems.push(`window.${dialog.type()} was called`));
+    const pageErrors: string[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error.message));
+    page.on('dialog', (dialog) => pageErrors.push(`window.${dialog.type()} was called`));
     page.on('console', (message) => {
-      if (message.text().includes('Content Security Policy')) problems.push(message.text());
+      if (message.text().includes('Content Security Policy')) pageErrors.push(message.text());
     });
     await provideFixture(new CompanionWindow(page, host.adminServer.url));
-    expect(problems).toEqual([]);
+    expect(pageErrors).toEqual([]);
   },
 });
 

@@ -5,6 +5,7 @@ import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './chromium';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
 
 /** The configuration of a suite that drives the phone preview in the system's Chromium. */
 export function createBrowserConfig({ use, ...overrides }: PlaywrightTestConfig) {

@@ -8,7 +8,7 @@ const SLIDE_STEP_COUNT = 10;
 const TOUCH_SLOP = 10;
 const FINGER_SPACING = 60;
 /** Longer than the timeouts for a second finger and for the velocity of a flick. */
-const REST_DURATION_MS = 200;
+const LIFT_DELAY_MS = 200;
 const SETTLE_FRAME_COUNT = 5;
 
 type LayoutName = 'Fit width' | 'Fit height' | 'Readable';
@@ -101,15 +101,15 @@ export class SessionPage {
   /** A vertical two-finger pan that comes to rest before it lifts, and so has no momentum. */
   scrollAt({ x, y }: Point, deltaY: number): Promise<void> {
     return this.slideFingers(
-      spreadFingers({ x, y }, FINGER_SPACING),
-      spreadFingers({ x, y: y + deltaY }, FINGER_SPACING),
+      createFingerPair({ x, y }, FINGER_SPACING),
+      createFingerPair({ x, y: y + deltaY }, FINGER_SPACING),
     );
   }
 
   pinchAt(center: Point, factor: number): Promise<void> {
     return this.slideFingers(
-      spreadFingers(center, FINGER_SPACING),
-      spreadFingers(center, FINGER_SPACING * factor),
+      createFingerPair(center, FINGER_SPACING),
+      createFingerPair(center, FINGER_SPACING * factor),
     );
   }
 
@@ -183,7 +183,7 @@ export class SessionPage {
       if (!isPressPending) await Promise.all(events);
     }
     await Promise.all(events);
-    await this.waitInPage(REST_DURATION_MS);
+    await this.waitInPage(LIFT_DELAY_MS);
     await this.liftFingers();
   }
 
@@ -205,7 +205,7 @@ export class SessionPage {
   }
 }
 
-function spreadFingers({ x, y }: Point, distance: number): Point[] {
+function createFingerPair({ x, y }: Point, distance: number): Point[] {
   return [
     { x: x - distance / 2, y },
     { x: x + distance / 2, y },
