@@ -1,7 +1,8 @@
 import { describe, expect } from 'vitest';
 
 import { waitUntil } from '../../dev/fakes/wait-until';
-import { computeLumaPsnr, countGreenPixels } from './support/compare-pictures';
+import { computeLumaPsnrDb } from '../../dev/node-client/luma-psnr';
+import { countGreenPixels } from './support/count-green-pixels';
 import { launchEditor } from './support/editors';
 import { test } from './support/fixtures';
 import { launchColorWindow } from './support/terminal';
@@ -46,7 +47,11 @@ async function expectPictureToMatch(
     const offset =
       (rect.y - geometry.captureRect.y) * picture.stride + (rect.x - geometry.captureRect.x) * 4;
     const shown = { pixels: picture.pixels.subarray(offset), stride: picture.stride };
-    return computeLumaPsnr(shown, { pixels, stride: rect.width * 4 }, rect);
+    return computeLumaPsnrDb(
+      shown,
+      { pixels, stride: rect.width * 4 },
+      { rect: { ...rect, x: 0, y: 0 }, format: 'rgba' },
+    );
   };
   await expect.poll(measurePsnr).toBeGreaterThan(MIN_PSNR_DB);
 }

@@ -1,8 +1,8 @@
 // The phone's UI in Chromium, with real touch events, against real apps.
+import { computeLumaPsnrDb } from '../../dev/node-client/luma-psnr';
 import { PHONE_VIEWPORT } from '../browser/support/create-config';
 import { expect, test as baseTest } from '../browser/support/fixtures';
 import { openSession } from '../browser/support/session-page';
-import { computeLumaPsnr } from './support/compare-pictures';
 import { launchEditor } from './support/editors';
 import { openX11Desktop } from './support/open-desktop';
 import { launchRecordingTerminal } from './support/terminal';
@@ -107,7 +107,8 @@ for (const editorName of ['mousepad', 'featherpad']) {
             pixels: await captureScreen(virtualDesktop, frame),
             stride: frame.width * 4,
           };
-          return computeLumaPsnr(await readCanvas(page), screen, frame);
+          const rect = { ...frame, x: 0, y: 0 };
+          return computeLumaPsnrDb(await readCanvas(page), screen, { rect, format: 'rgba' });
         };
         await expect.poll(measurePsnr).toBeGreaterThan(MIN_PSNR_DB);
       });

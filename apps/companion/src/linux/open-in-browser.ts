@@ -5,6 +5,7 @@ import { createServer, type ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
 
 import { LOOPBACK_ADDRESS } from '../admin/request-guards';
+import { getBoundPort } from '../network/get-bound-port';
 
 const REDIRECT_LIFETIME_MS = 60_000;
 /** 127.0.0.1 as /proc/net/tcp prints it on a little-endian machine. */
@@ -20,10 +21,8 @@ export async function openInBrowser(secretUrl: string): Promise<void> {
   });
   await once(server.listen(0, LOOPBACK_ADDRESS).unref(), 'listening');
   setTimeout(() => server.close(), REDIRECT_LIFETIME_MS).unref();
-  const address = server.address();
-  if (address === null || typeof address === 'string') throw new Error('Server has no TCP port');
   // Detached, so that a browser that it starts outlives the companion.
-  const opener = spawn('xdg-open', [`http://${LOOPBACK_ADDRESS}:${address.port}/`], {
+  const opener = spawn('xdg-open', [`http://${LOOPBACK_ADDRESS}:${getBoundPort(server)}/`], {
     detached: true,
     stdio: 'ignore',
   });

@@ -4,6 +4,7 @@ import { COMPANION_WINDOW_TITLE } from '../admin/window-title';
 import type { Desktop } from '../desktop/desktop';
 import { LoginSession } from '../desktop/x11/login-session';
 import { X11Desktop } from '../desktop/x11/x11-desktop';
+import { getErrorMessage } from '../errors';
 import { findSessionBusAddress, getDisplayName, getSystemBusAddress } from './session-environment';
 import { StartupError } from './startup-error';
 
@@ -35,7 +36,7 @@ export async function openLinuxDesktop(options: LinuxDesktopOptions): Promise<De
     return desktop;
   } catch (error) {
     loginSession?.close();
-    const reason = error instanceof Error ? error.message.trim() : String(error);
+    const reason = getErrorMessage(error).trim();
     throw new StartupError(
       `Cannot use display ${displayName} (${reason}). Start the companion from a terminal in your X11 desktop session.`,
       { cause: error },

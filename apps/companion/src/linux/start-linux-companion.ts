@@ -8,6 +8,7 @@ import type { Logger } from 'pino';
 import { buildCompanionUi } from '../../ui/build-ui';
 import { startAdminServer } from '../admin/start-admin-server';
 import { getDataDirectory } from '../defaults';
+import { getSystemErrorCode } from '../errors';
 import { listAddresses } from '../network/list-addresses';
 import { startCompanion } from '../start-companion';
 import { KeyringSecretStore } from '../storage/keyring-secret-store';
@@ -67,7 +68,7 @@ function explainStartFailure(error: unknown, { port, listenHost }: LinuxCompanio
         : '';
     return new StartupError(error.message + advice, { cause: error });
   }
-  const code = error instanceof Error && 'code' in error ? error.code : null;
+  const code = getSystemErrorCode(error);
   if (code === 'EADDRINUSE' || code === 'EACCES') {
     return new StartupError(
       `Port ${port} is not available. Stop the program that uses it, or pass another --port.`,

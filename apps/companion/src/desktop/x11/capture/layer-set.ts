@@ -22,11 +22,11 @@ export class LayerSet {
   }
 
   /** Whether `plan` needs a pixmap that this set does not hold. */
-  lacksLayer(plan: CapturePlan): boolean {
+  hasMissingLayer(plan: CapturePlan): boolean {
     return plan.layers.some(({ window }) => this.layers.get(window.topLevelId)?.isStale ?? true);
   }
 
-  /** Allocates the lacking layers. The caller grabs the server, so that `plan` stays true. */
+  /** Allocates the missing layers. The caller grabs the server, so that `plan` stays true. */
   async addLayers(plan: CapturePlan): Promise<void> {
     for (const { window, foreignRects } of plan.layers) {
       const previous = this.layers.get(window.topLevelId);

@@ -1,5 +1,10 @@
 import { SoftwareCapture } from '../../../encoding/software-capture';
-import type { CaptureListener, ResolutionLimit, WindowCapture } from '../../desktop';
+import type {
+  CaptureListener,
+  CaptureStopReason,
+  ResolutionLimit,
+  WindowCapture,
+} from '../../desktop';
 import { findManagedWindow } from '../windows/screen-snapshot';
 import type { WindowPictureSource } from './window-picture-source';
 
@@ -17,7 +22,7 @@ export function openWindowCapture(
   let isStopped = false;
   let hiddenTimer: NodeJS.Timeout | undefined;
 
-  function stopCapture(reason: Parameters<CaptureListener['onStopped']>[0]): void {
+  function stopCapture(reason: CaptureStopReason): void {
     if (isStopped) return;
     stopNotifying();
     listener.onStopped(reason);

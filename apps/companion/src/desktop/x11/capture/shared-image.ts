@@ -2,10 +2,9 @@ import type { Point, Size } from '@remote-mac/protocol';
 import koffi from 'koffi';
 
 import type { RowRange } from '../../../encoding/picture-source';
+import { BYTES_PER_PIXEL } from '../../../encoding/video-frames';
 import { DesktopError } from '../../desktop-error';
 import type { XConnection } from '../connection/x-connection';
-
-const BYTES_PER_PIXEL = 4;
 
 const IPC_PRIVATE = 0;
 const IPC_RMID = 0;

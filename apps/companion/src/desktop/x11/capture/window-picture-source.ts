@@ -44,7 +44,7 @@ export class WindowPictureSource extends EventEmitter<{ damage: [] }> implements
   /** Whether the windows in `snapshot` would give another picture than the previous one. */
   isOutdated(snapshot: ScreenSnapshot): boolean {
     const plan = planCapture(snapshot, this.windowId);
-    return plan !== null && (this.layers.lacksLayer(plan) || !this.isDrawn(plan));
+    return plan !== null && (this.layers.hasMissingLayer(plan) || !this.isDrawn(plan));
   }
 
   async readPicture(): Promise<Picture | null> {
@@ -66,7 +66,7 @@ export class WindowPictureSource extends EventEmitter<{ damage: [] }> implements
 
   private async preparePlan(): Promise<CapturePlan | null> {
     const plan = planCapture(await this.tracker.getSnapshot(), this.windowId);
-    if (!plan || !this.layers.lacksLayer(plan)) return plan;
+    if (!plan || !this.layers.hasMissingLayer(plan)) return plan;
 
     // No window may move, and no app may draw, between choosing what to erase and erasing it.
     this.connection.client.GrabServer();

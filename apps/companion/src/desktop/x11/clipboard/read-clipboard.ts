@@ -19,7 +19,7 @@ export async function readClipboard(connection: XConnection): Promise<string> {
   const bytes = target && (await convertSelection(connection, target));
   if (!bytes) throw new DesktopError('CLIPBOARD_NOT_TEXT', 'The clipboard offers no text target');
   const text = bytes.toString(target === 'STRING' ? 'latin1' : 'utf8');
-  checkByteCount(Buffer.byteLength(text));
+  assertWithinClipboardLimit(Buffer.byteLength(text));
   return text;
 }
 
@@ -44,7 +44,7 @@ async function convertSelection(connection: XConnection, target: AtomName): Prom
 
     const { type, data, bytesAfter } = await readTransferProperty(connection, windowId);
     if (type === getAtom('INCR')) return await readIncrementally(connection, windowId);
-    checkByteCount(data.length + bytesAfter);
+    assertWithinClipboardLimit(data.length + bytesAfter);
     return data;
   } finally {
     client.DestroyWindow(windowId);
@@ -67,7 +67,7 @@ async function readIncrementally(connection: XConnection, windowId: number): Pro
     byteCount += data.length + bytesAfter;
     if (byteCount <= MAX_CLIPBOARD_BYTES) chunks.push(data);
   }
-  checkByteCount(byteCount);
+  assertWithinClipboardLimit(byteCount);
   return Buffer.concat(chunks);
 }
 
@@ -75,7 +75,7 @@ function readTransferProperty(connection: XConnection, windowId: number) {
   return readProperty(connection, windowId, '_REMOTE_MAC_TRANSFER', MAX_CLIPBOARD_BYTES);
 }
 
-function checkByteCount(byteCount: number): void {
+function assertWithinClipboardLimit(byteCount: number): void {
   if (byteCount <= MAX_CLIPBOARD_BYTES) return;
   throw new DesktopError(
     'CLIPBOARD_TOO_LARGE',

@@ -2,7 +2,6 @@ import type { Modifier } from '@remote-mac/protocol';
 
 import { DesktopError } from '../../desktop-error';
 import type { XConnection } from '../connection/x-connection';
-import { BorrowedKeycodes } from './borrowed-keycodes';
 import { sendKeyEvent } from './fake-input';
 import {
   findKeyStroke,
@@ -12,18 +11,19 @@ import {
   readKeymap,
 } from './keymap';
 import { getCharacterKeysym, getKeysym } from './keysyms';
+import { RemappedKeycodes } from './remapped-keycodes';
 import { waitForApp } from './wait-for-app';
 
 /** Types keysyms on any layout. No key stays down between two calls. */
 export class Keyboard {
-  private readonly borrowedKeycodes: BorrowedKeycodes;
+  private readonly remappedKeycodes: RemappedKeycodes;
 
   /** `verifyFocus` rejects unless keys reach the window. */
   constructor(
     private readonly connection: XConnection,
     private readonly verifyFocus: (windowId: number) => Promise<void>,
   ) {
-    this.borrowedKeycodes = new BorrowedKeycodes(connection);
+    this.remappedKeycodes = new RemappedKeycodes(connection);
   }
 
   typeText(windowId: number, text: string): Promise<void> {
@@ -38,7 +38,7 @@ export class Keyboard {
     let remainingKeysyms = keysyms;
     while (remainingKeysyms.length > 0) {
       const keymap = await readKeymap(this.connection);
-      const slots = this.borrowedKeycodes.copySlots(keymap);
+      const slots = this.remappedKeycodes.copySlots(keymap);
       const batch = slots.planBatch(remainingKeysyms, (keysym) => findKeyStroke(keymap, keysym));
       if (batch.strokes.length === 0) {
         throw new DesktopError('UNSUPPORTED', 'The keymap has no unused keycode for a character');
@@ -48,7 +48,7 @@ export class Keyboard {
         await waitForApp(this.connection, windowId);
         await this.verifyFocus(windowId);
       }
-      this.borrowedKeycodes.commitSlots(keymap, slots, [...batch.changedKeycodes]);
+      this.remappedKeycodes.commitSlots(keymap, slots, [...batch.changedKeycodes]);
       this.sendStrokes(keymap, batch.strokes, modifiers);
       remainingKeysyms = remainingKeysyms.slice(batch.strokes.length);
     }

@@ -1,6 +1,6 @@
 import type { XConnection } from '../connection/x-connection';
-import { freeBorrowedKeycodes } from './borrowed-keycodes';
 import { BUTTON, sendButtonEvent, sendKeyEvent } from './fake-input';
+import { freeRemappedKeycodes } from './remapped-keycodes';
 
 /** Releases whatever XTEST holds, which outlives the client that pressed it, and restores the keymap. */
 export async function resetInput(connection: XConnection): Promise<void> {
@@ -9,6 +9,6 @@ export async function resetInput(connection: XConnection): Promise<void> {
   for (let keycode = minKeycode; keycode <= maxKeycode; keycode++) {
     sendKeyEvent(connection, keycode, 'up');
   }
-  await freeBorrowedKeycodes(connection);
+  await freeRemappedKeycodes(connection);
   await connection.synchronize();
 }

@@ -7,7 +7,7 @@ import { findMenuBar } from './find-menu-bar';
 import { MenuReader } from './menu-reader';
 
 /** A command may name the previous read while the palette refreshes. The oldest read is dropped. */
-const MAX_REMEMBERED_READS = 4;
+const MAX_CACHED_READ_COUNT = 4;
 
 /** Reads and runs the menu bars that apps publish through AT-SPI. */
 export class AppMenus {
@@ -30,7 +30,7 @@ export class AppMenus {
     const menuBar = processId === null ? null : await findMenuBar(bus, processId, window);
     const menus = menuBar ? await reader.readMenuBar(menuBar) : [];
     const read = { generation, windowId: window.windowId, accessibles: reader.accessibles };
-    this.reads = [...this.reads, read].slice(-MAX_REMEMBERED_READS);
+    this.reads = [...this.reads, read].slice(-MAX_CACHED_READ_COUNT);
     return { generation, menus, isTruncated: reader.isTruncated };
   }
 
@@ -50,10 +50,11 @@ export class AppMenus {
 
     const bus = await this.getBus();
     const current = await catchPeerError(Promise.all([bus.readName(item), bus.readStates(item)]));
-    if (current?.[0] !== title) throw staleError;
+    if (!current) throw staleError;
+    const [currentTitle, { isEnabled }] = current;
+    if (currentTitle !== title) throw staleError;
     // DoAction reports success for a disabled item.
-    if (!current[1].isEnabled)
-      throw new DesktopError('MENU_ITEM_DISABLED', `Menu item ${index} is disabled`);
+    if (!isEnabled) throw new DesktopError('MENU_ITEM_DISABLED', `Menu item ${index} is disabled`);
     bus.runAction(item);
   }
 

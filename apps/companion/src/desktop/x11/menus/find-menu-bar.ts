@@ -22,7 +22,7 @@ export async function findMenuBar(
     const menuBar = level[roles.indexOf(ROLE_MENU_BAR)];
     if (menuBar) return menuBar;
     const children = await Promise.all(
-      level.map((node) => catchPeerError(listFewChildren(bus, node))),
+      level.map((node) => catchPeerError(listChildrenWithinLimit(bus, node))),
     );
     level = children.flatMap((nodes) => nodes ?? []).slice(0, MAX_LEVEL_SIZE);
   }
@@ -30,7 +30,10 @@ export async function findMenuBar(
 }
 
 /** Asking a table or a document for its children makes the app create every one of them. */
-async function listFewChildren(bus: AccessibilityBus, node: DbusObject): Promise<DbusObject[]> {
+async function listChildrenWithinLimit(
+  bus: AccessibilityBus,
+  node: DbusObject,
+): Promise<DbusObject[]> {
   const childCount = await bus.readChildCount(node);
   return childCount > 0 && childCount <= MAX_LEVEL_SIZE ? bus.listChildren(node) : [];
 }

@@ -15,10 +15,10 @@ export async function readScreenSnapshot(connection: XConnection): Promise<Scree
   const rootTree = queryTree(connection, root);
   const [managedWindows, topLevelWindows, rootGeometry, monitors, workArea] = await Promise.all([
     readNumbers(connection, root, '_NET_CLIENT_LIST').then((windowIds) =>
-      readEach(windowIds, (windowId) => readManagedWindow(connection, windowId)),
+      readExistingWindows(windowIds, (windowId) => readManagedWindow(connection, windowId)),
     ),
     rootTree.then(({ children }) =>
-      readEach(children, (windowId) => readTopLevelWindow(connection, windowId)),
+      readExistingWindows(children, (windowId) => readTopLevelWindow(connection, windowId)),
     ),
     readGeometry(connection, root),
     connection.sendRequest<Rect[]>((done) => extensions.xinerama.QueryScreens(done)),
@@ -59,7 +59,7 @@ export async function findTopLevelId(connection: XConnection, windowId: number):
   return findTopLevelId(connection, parent);
 }
 
-async function readEach<Value>(
+async function readExistingWindows<Value>(
   windowIds: number[],
   readWindow: (windowId: number) => Promise<Value | null>,
 ): Promise<Value[]> {

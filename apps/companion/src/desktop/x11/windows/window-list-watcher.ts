@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 
+import { runInBackground } from '../../../errors';
 import type { ScreenSnapshot } from './screen-snapshot';
 import type { ScreenTracker } from './screen-tracker';
 
@@ -28,9 +29,7 @@ export async function watchWindowList(
   function scheduleRead(): void {
     timer ??= setTimeout(() => {
       timer = undefined;
-      tracker
-        .getSnapshot()
-        .catch((error: unknown) => logger.warn({ err: error }, 'Cannot read the window list'));
+      runInBackground(logger, 'Reading the window list', tracker.getSnapshot());
     }, READ_DELAY_MS);
   }
 

@@ -16,12 +16,12 @@ const VIRTUAL_MODIFIER_KEYCODES = [203, 204, 205, 206, 207];
  * X can only type what is on a key, so other characters are put on keycodes that the layout leaves
  * unused. A property of the root window lists these, so that they can be freed after a crash.
  */
-export class BorrowedKeycodes {
+export class RemappedKeycodes {
   private slots = KeysymSlots.create([]);
 
   constructor(private readonly connection: XConnection) {}
 
-  /** Empty slots when `keymap` lacks a borrowed key, as it does after a layout was loaded. */
+  /** Empty slots when `keymap` lacks a remapped key, as it does after a layout was loaded. */
   copySlots(keymap: Keymap): KeysymSlots {
     const rows = [...this.slots.getRows()];
     const isIntact = rows.every(([keycode, row]) => keymap.keysymRows.get(keycode)?.[0] === row[0]);
@@ -48,8 +48,8 @@ export class BorrowedKeycodes {
   }
 }
 
-/** Frees the keycodes that this process, or an earlier one, has borrowed. */
-export async function freeBorrowedKeycodes(connection: XConnection): Promise<void> {
+/** Frees the keycodes that this process, or an earlier one, has remapped. */
+export async function freeRemappedKeycodes(connection: XConnection): Promise<void> {
   const { client, root, getAtom } = connection;
   const record = await readNumbers(connection, root, '_REMOTE_MAC_KEYCODES');
   if (record.length === 0) return;
