@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 
-import { occupyPort } from '../../dev/fakes/occupy-port';
+import { occupyPort } from '../../apps/companion/test/occupy-port';
 import { startDevProcess } from './dev-process';
 
 async function runUntilExit(devArguments) {

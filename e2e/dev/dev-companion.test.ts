@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 
-import { createTemporaryDirectory } from '../../dev/fakes/temporary-directory';
+import { createTemporaryDirectory } from '../../apps/companion/test/temporary-directory';
 import { connectNodeClient, openNodeClient, pairWithCode } from '../../dev/node-client/node-client';
 import { assignPorts } from '../../dev/ports';
 import { ResourceStack } from '../../dev/resource-stack';

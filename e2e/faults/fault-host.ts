@@ -9,9 +9,9 @@ import { onTestFinished } from 'vitest';
 
 import type { Companion } from '../../apps/companion/src/companion';
 import { FileStore } from '../../apps/companion/src/storage/file-store';
+import { createTemporaryDirectory } from '../../apps/companion/test/temporary-directory';
 import { startTestCompanion } from '../../dev/fakes/companion/start-test-companion';
 import { FakeDesktop } from '../../dev/fakes/desktop/fake-desktop';
-import { createTemporaryDirectory } from '../../dev/fakes/temporary-directory';
 import { waitUntil } from '../../dev/fakes/wait-until';
 import {
   connectNodeClient,

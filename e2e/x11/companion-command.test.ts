@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { describe, expect } from 'vitest';
 
-import { occupyPort } from '../../dev/fakes/occupy-port';
+import { occupyPort } from '../../apps/companion/test/occupy-port';
 import { waitUntil } from '../../dev/fakes/wait-until';
 import { test } from './support/fixtures';
 import { startScript } from './support/start-script';

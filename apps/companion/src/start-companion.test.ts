@@ -7,7 +7,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { MemorySecretStore } from '../../../dev/fakes/companion/memory-secret-store';
 import { writeHistory } from '../../../dev/fakes/companion/write-history';
 import { FakeClock } from '../../../dev/fakes/fake-clock';
-import { createTemporaryDirectory } from '../../../dev/fakes/temporary-directory';
+import { createTemporaryDirectory } from '../test/temporary-directory';
 import { DISPLAY, getPublicKey, startTestHost } from '../test/test-host';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 
 import { onTestFinished } from 'vitest';
 
-import { getBoundPort } from '../../apps/companion/src/network/get-bound-port';
+import { getBoundPort } from '../src/network/get-bound-port';
 
 /** Resolves with a loopback port that stays bound until the current test finishes. */
 export async function occupyPort(): Promise<number> {
