@@ -1,5 +1,5 @@
 // The companion under test. It has a process of its own, so that the figures exclude the phone.
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { systemClock } from '@remote-mac/protocol';
@@ -11,6 +11,7 @@ import type { Desktop } from '../../apps/companion/src/desktop/desktop';
 import { startCompanion } from '../../apps/companion/src/start-companion';
 import { FileStore } from '../../apps/companion/src/storage/file-store';
 import { createChannelToParent } from '../faults/process-rpc';
+import { countSharedMemorySegments } from '../x11/support/count-shared-memory-segments';
 import type { Usage } from './usage';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
@@ -32,15 +33,6 @@ async function openDesktop({ x11 }: SoakProcessOptions): Promise<Desktop> {
   }
   const { FakeDesktop } = await import('../../dev/fakes/desktop/fake-desktop');
   return new FakeDesktop({ clock: systemClock });
-}
-
-/** The System V segments that this process created. Only Linux has the table, and the X11 backend. */
-async function countSharedMemorySegments(): Promise<number> {
-  if (process.platform !== 'linux') return 0;
-  const [header = [], ...rows] = (await readFile('/proc/sysvipc/shm', 'utf8'))
-    .split('\n')
-    .map((line) => line.trim().split(/\s+/));
-  return rows.filter((row) => row[header.indexOf('cpid')] === String(process.pid)).length;
 }
 
 const commands = {
@@ -68,7 +60,7 @@ const commands = {
       heapMegabytes: process.memoryUsage().heapUsed / BYTES_PER_MEGABYTE,
       fileDescriptorCount: (await readdir('/dev/fd')).length,
       handleCount: process.getActiveResourcesInfo().length,
-      sharedMemorySegmentCount: await countSharedMemorySegments(),
+      sharedMemorySegmentCount: await countSharedMemorySegments(process.pid),
     };
   },
 };

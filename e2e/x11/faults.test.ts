@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { describe, expect, onTestFinished } from 'vitest';
 
 import { startTestCompanion } from '../../dev/fakes/companion/start-test-companion';
@@ -13,6 +11,7 @@ import {
   streamWindow,
 } from '../../dev/node-client/node-client';
 import { CaptureRecorder } from '../desktop-contract/capture-recorder';
+import { countSharedMemorySegments } from './support/count-shared-memory-segments';
 import { launchEditor } from './support/editors';
 import { launchEventWindow } from './support/event-window';
 import { test } from './support/fixtures';
@@ -21,12 +20,6 @@ import { stopProcess } from './support/virtual-desktop';
 import { listHeldInput, runTool } from './support/x-tools';
 
 const SHIFT_PRESS = { t: 'input', kind: 'down', x: 100, y: 100, modifiers: ['shift'] };
-
-/** The System V shared-memory segments that the process created and that still exist. */
-async function countSegments(processId) {
-  const rows = (await readFile('/proc/sysvipc/shm', 'utf8')).split('\n');
-  return rows.filter((row) => row.trim().split(/\s+/)[4] === String(processId)).length;
-}
 
 async function streamFromPhone(phone, windowId) {
   const controller = await connectNodeClient(phone);
@@ -122,11 +115,11 @@ test('captures, resizes and thumbnails leave no shared memory', async ({
       'the size changes',
       ({ geometry }) => geometry.windowSize.width === width,
     );
-    expect(await countSegments(process.pid)).toBeGreaterThan(0);
+    expect(await countSharedMemorySegments(process.pid)).toBeGreaterThan(0);
     await recorder.capture.close();
     await desktop.captureThumbnail(windowId, 100);
   }
-  await expect.poll(() => countSegments(process.pid)).toBe(0);
+  await expect.poll(() => countSharedMemorySegments(process.pid)).toBe(0);
 });
 
 describe('when the companion is killed', () => {
@@ -162,7 +155,7 @@ describe('when the companion is killed', () => {
       await stopProcess(target.child);
       await expect.poll(() => listHeldInput(virtualDesktop)).toEqual([]);
       await expect.poll(readKeymap).not.toContain('U4F60');
-      await expect.poll(() => countSegments(target.child.pid)).toBe(0);
+      await expect.poll(() => countSharedMemorySegments(target.child.pid)).toBe(0);
     },
   );
 
