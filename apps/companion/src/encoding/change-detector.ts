@@ -12,6 +12,9 @@ import {
   type YuvPlanes,
 } from './video-frames';
 
+/** A larger change is usually a scroll, and finding its columns would add a millisecond to it. */
+const MAX_COLUMN_SEARCH_BAND_COUNT = 12;
+
 /** Macroblock columns from `left` up to, but not including, `right`. */
 interface ColumnRange {
   left: number;
@@ -35,24 +38,36 @@ export class ChangeDetector {
 
   /** One rectangle for each of `bands` that changed since it was last passed. */
   takeChangedRegions(bands: readonly number[]): Rect[] {
-    return bands.flatMap(
-      (bandIndex) => this.updateBand(getBandRows(bandIndex, this.size.height)) ?? [],
+    const changedRows = bands
+      .map((bandIndex) => getBandRows(bandIndex, this.size.height))
+      .filter((rows) => this.hasChanged(rows));
+    const isLargeChange = changedRows.length > MAX_COLUMN_SEARCH_BAND_COUNT;
+    const regions = changedRows.map((rows) => {
+      const span = isLargeChange ? { x: 0, width: this.size.width } : this.findChangedSpan(rows);
+      return { ...span, y: rows.top, height: rows.bottom - rows.top };
+    });
+
+    for (const { current, previous } of this.planes) {
+      for (const rows of changedRows) getPlaneRows(previous, rows).set(getPlaneRows(current, rows));
+    }
+    return regions;
+  }
+
+  private hasChanged(rows: RowRange): boolean {
+    return this.planes.some(
+      ({ current, previous }) => !getPlaneRows(current, rows).equals(getPlaneRows(previous, rows)),
     );
   }
 
-  private updateBand(rows: RowRange): Rect | null {
+  private findChangedSpan(rows: RowRange): Pick<Rect, 'x' | 'width'> {
     const columns = { left: Math.ceil(this.size.width / MACROBLOCK_SIDE), right: 0 };
-    for (const { current, previous } of this.planes) {
-      const currentRows = getPlaneRows(current, rows);
-      const previousRows = getPlaneRows(previous, rows);
-      if (currentRows.equals(previousRows)) continue;
+    for (const { current, previous } of this.planes)
       this.extendColumns(columns, current, previous, rows);
-      previousRows.set(currentRows);
-    }
-    if (columns.right <= columns.left) return null;
+    // Converters may write the bytes that align a row, so a band can differ in no column.
+    if (columns.right <= columns.left) return { x: 0, width: this.size.width };
     const x = columns.left * MACROBLOCK_SIDE;
     const width = Math.min(columns.right * MACROBLOCK_SIDE, this.size.width) - x;
-    return { x, y: rows.top, width, height: rows.bottom - rows.top };
+    return { x, width };
   }
 
   /** Compares only the words outside `columns`, and widens it over those that differ. */

@@ -3,7 +3,7 @@ export const SHARP_QUANTIZER = 16;
 /** Updates use no finer quantizer, because their bytes are latency: about 37 dB on dense text. */
 const FINEST_UPDATE_QUANTIZER = 31;
 /** Small text is still legible: about 31 dB. Past it, the frame rate drops instead. */
-const COARSEST_UPDATE_QUANTIZER = 38;
+const COARSEST_UPDATE_QUANTIZER = 37;
 
 // Fitted to text in several fonts and themes.
 const BYTES_PER_DETAIL_AT_FINEST_UPDATE = 0.02;
