@@ -45,7 +45,7 @@ const REGION_BYTES = 28;
 const HINT_HEADER_BYTES = 32;
 const HINT_RECT_BYTES = 16;
 
-export interface PictureCoding {
+interface PictureCoding {
   quantizer: number;
   isKeyframe: boolean;
   /** The macroblocks to code. The decoder keeps its pixels in the others. */

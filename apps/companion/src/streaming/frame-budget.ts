@@ -5,14 +5,14 @@ import type { EncodeRequest } from '../desktop/desktop';
 const MOTION_BUDGET_MS = 13;
 const SINGLE_UPDATE_BUDGET_MS = 20;
 const KEYFRAME_BUDGET_MS = 50;
-/** The longest that new content waits behind a refinement step. */
+/** New content can wait this long behind a refinement step. */
 const REFINEMENT_BUDGET_MS = 15;
 
-/** Below this, headers outweigh the picture. */
-const MIN_TARGET_BYTES = 1500;
-/** Bounds encoding and decoding time on a fast link. */
-const MAX_TARGET_BYTES = 256 * 1024;
-const MAX_REFINEMENT_BYTES = 48 * 1024;
+/** Smaller frames leave a slow link idle between them. Larger ones take long to encode and decode. */
+const BYTE_LIMITS = {
+  update: { minBytes: 1500, maxBytes: 256 * 1024 },
+  refine: { minBytes: 7 * 1024, maxBytes: 48 * 1024 },
+};
 
 interface BudgetInput extends Pick<EncodeRequest, 'purpose' | 'isKeyframe'> {
   isInMotion: boolean;
@@ -20,9 +20,9 @@ interface BudgetInput extends Pick<EncodeRequest, 'purpose' | 'isKeyframe'> {
 }
 
 export function computeTargetBytes(input: BudgetInput): number {
-  const maxBytes = input.purpose === 'refine' ? MAX_REFINEMENT_BYTES : MAX_TARGET_BYTES;
+  const { minBytes, maxBytes } = BYTE_LIMITS[input.purpose];
   const linkBytes = Math.round(input.bytesPerMs * getBudgetMs(input));
-  return Math.min(Math.max(linkBytes, MIN_TARGET_BYTES), maxBytes);
+  return Math.min(Math.max(linkBytes, minBytes), maxBytes);
 }
 
 function getBudgetMs({ purpose, isKeyframe, isInMotion }: BudgetInput): number {

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 import type { CaptureListener, Desktop, ResolutionLimit, WindowCapture } from '../desktop/desktop';
 import { DesktopError } from '../desktop/desktop-error';
+import { logFailure } from '../errors';
 import { FrameSender } from './frame-sender';
 
 type StopReason = Parameters<CaptureListener['onStopped']>[0];
@@ -53,7 +54,7 @@ export class VideoStream {
     this.run = null;
     run?.output?.sender.stop();
     return this.enqueueOperation(async () => run?.output?.capture.close()).catch((error: unknown) =>
-      this.options.logger.warn({ err: error }, 'Closing the capture failed'),
+      logFailure(this.options.logger, 'Closing the capture', error),
     );
   }
 
@@ -107,9 +108,9 @@ export class VideoStream {
 
   private handleCaptureError(run: Run, error: unknown): void {
     if (this.run !== run) return;
-    this.options.logger.warn({ err: error }, 'Capture failed');
-    const isWindowGone = error instanceof DesktopError && error.code === 'WINDOW_NOT_FOUND';
-    this.abortRun(run, isWindowGone ? 'windowClosed' : 'captureFailed');
+    logFailure(this.options.logger, 'Capture', error);
+    const isWindowClosed = error instanceof DesktopError && error.code === 'WINDOW_NOT_FOUND';
+    this.abortRun(run, isWindowClosed ? 'windowClosed' : 'captureFailed');
   }
 
   private abortRun(run: Run, reason: StopReason): void {
