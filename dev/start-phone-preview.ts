@@ -6,6 +6,7 @@ import { finished } from 'node:stream/promises';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
+import { OFFLINE_EXPO_ENVIRONMENT } from './offline-expo-environment';
 import { LOOPBACK_HOST } from './ports';
 
 const PROJECT_URL = new URL('phone/', import.meta.url);
@@ -40,9 +41,7 @@ export function startPhonePreview(options: PreviewOptions): PhonePreview {
       ...process.env,
       // Vite's build of the companion window sets this process's value to "production".
       NODE_ENV: 'development',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
+      ...OFFLINE_EXPO_ENVIRONMENT,
       EXPO_PUBLIC_DEV_API_URL: devApiUrl,
       EXPO_PUBLIC_DIAGNOSTICS_URL: diagnosticsUrl,
     },

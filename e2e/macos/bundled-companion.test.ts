@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 
@@ -12,6 +11,7 @@ import { EXECUTABLE_NAME, getAppLayout } from '../../apps/companion/scripts/app-
 import { assembleMacApp } from '../../apps/companion/scripts/assemble-mac-app';
 import { AD_HOC_IDENTITY, signMacApp } from '../../apps/companion/scripts/sign-mac-app';
 import { BUNDLE_ID } from '../../apps/companion/src/desktop/macos/mac-context';
+import { occupyPort } from '../../apps/companion/test/occupy-port';
 import { RecordingSink } from '../../dev/fakes/client/recording-sink';
 import { FakeMacApp } from '../../dev/fakes/macos/fake-mac-app';
 import { waitUntil } from '../../dev/fakes/wait-until';
@@ -128,10 +128,7 @@ it('exits when the app is gone', async () => {
 });
 
 it('tells the owner when its port is taken', async () => {
-  const server = createServer().listen(0, '127.0.0.1');
-  onTestFinished(() => void server.close());
-  await once(server, 'listening');
-  const { port } = server.address();
+  const port = await occupyPort();
   const { app, exitStatus } = await startScript('loopback-companion', port);
   expect(await exitStatus).toBe(0);
   expect(app.listRequests('setExitMessage')).toEqual([

@@ -7,6 +7,7 @@ import path from 'node:path';
 import { program } from 'commander';
 
 import { pollUntil } from '../src/desktop/poll-until';
+import { getErrorMessage } from '../src/errors';
 import { COMPANION_DIRECTORY, EXECUTABLE_NAME, type RunTool } from './app-layout';
 import { assembleMacApp } from './assemble-mac-app';
 import {
@@ -89,6 +90,4 @@ const { selfTest = false } = program
   .parse()
   .opts<{ selfTest?: boolean }>();
 
-await buildAndOpenApp(selfTest).catch((error: unknown) =>
-  program.error(error instanceof Error ? error.message : String(error)),
-);
+await buildAndOpenApp(selfTest).catch((error: unknown) => program.error(getErrorMessage(error)));

@@ -1,9 +1,9 @@
-import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import os from 'node:os';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
+import { createTemporaryDirectory } from '../test/temporary-directory';
 import { getAppLayout } from './app-layout';
 import { AD_HOC_IDENTITY, selectSigningIdentity, signMacApp } from './sign-mac-app';
 
@@ -42,8 +42,7 @@ describe('selectSigningIdentity', () => {
 
 describe('signMacApp', () => {
   async function signApp(identity, libraryText = 'library') {
-    const appPath = await mkdtemp(path.join(os.tmpdir(), 'remote-mac-sign-'));
-    onTestFinished(() => rm(appPath, { recursive: true }));
+    const appPath = await createTemporaryDirectory();
     const { scriptDirectory } = getAppLayout(appPath);
     await mkdir(scriptDirectory, { recursive: true });
     await writeFile(path.join(scriptDirectory, 'keyring.node'), libraryText);

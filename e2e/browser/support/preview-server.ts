@@ -8,6 +8,8 @@ import { promisify } from 'node:util';
 import fastifyStatic from '@fastify/static';
 import fastify from 'fastify';
 
+import { OFFLINE_EXPO_ENVIRONMENT } from '../../../dev/offline-expo-environment';
+
 const PREVIEW_PROJECT_DIRECTORY = path.join(import.meta.dirname, '../../../dev/phone');
 const EXPORT_TIMEOUT_MS = 10 * 60_000;
 
@@ -38,9 +40,7 @@ async function exportPreview(outputDirectory: string): Promise<void> {
       cwd: PREVIEW_PROJECT_DIRECTORY,
       env: {
         ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
+        ...OFFLINE_EXPO_ENVIRONMENT,
       },
       timeout: EXPORT_TIMEOUT_MS,
     },

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { OFFLINE_EXPO_ENVIRONMENT } from '../../../dev/offline-expo-environment';
 import { REPOSITORY_DIRECTORY } from './paths';
 import { runCommand } from './run-command';
 
@@ -8,9 +9,7 @@ const EXPO_BIN_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'node_modules/expo/bi
 /** Offline, and without the developer's own build settings. */
 const EXPO_ENVIRONMENT = {
   CI: '1',
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
+  ...OFFLINE_EXPO_ENVIRONMENT,
   EXPO_NO_DOTENV: '1',
   NODE_ENV: 'production',
   REMOTE_MAC_BUNDLE_ID: '',

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { startAdminServer } from '../admin/start-admin-server';
 import type { MacContext } from '../desktop/macos/mac-context';
+import { getSystemErrorCode } from '../errors';
 import { startCompanion, type CompanionOptions } from '../start-companion';
 import { StorageError } from '../storage/storage-error';
 import { createProcessContext, openBundledDesktop, RESOURCE_NAMES } from './app-environment';
@@ -68,7 +69,7 @@ async function serveUntilStopped(
 
 function describeStartFailure(error: unknown, port: number): string | null {
   if (error instanceof StorageError) return error.message;
-  if (error instanceof Error && 'code' in error && error.code === 'EADDRINUSE') {
+  if (getSystemErrorCode(error) === 'EADDRINUSE') {
     return `Another program uses port ${port}. Quit it or the other copy of Remote Mac, then start again.`;
   }
   return null;

@@ -5,6 +5,7 @@ import type { CancelTimer } from '@remote-mac/protocol';
 import { getErrorCode, logFailure } from '../../../errors';
 import type {
   CaptureListener,
+  CaptureStopReason,
   EncodedFrame,
   EncodeRequest,
   ResolutionLimit,
@@ -22,8 +23,6 @@ const RETRY_DELAY_MS = 500;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 4;
 /** `SCStreamError.Code.userStopped`: the owner used the menu bar's sharing indicator. */
 const STOPPED_BY_OWNER = -3817;
-
-type StopReason = Parameters<CaptureListener['onStopped']>[0];
 
 interface MacCaptureOptions {
   context: MacContext;
@@ -153,7 +152,7 @@ export class MacCapture implements WindowCapture {
       this.stopCapture('captureFailed');
   }
 
-  private stopCapture(reason: StopReason): void {
+  private stopCapture(reason: CaptureStopReason): void {
     if (this.isClosed) return;
     void this.close();
     this.options.listener.onStopped(reason);

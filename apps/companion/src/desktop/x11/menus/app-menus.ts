@@ -23,6 +23,16 @@ export class AppMenus {
   }
 
   async readMenus(window: ManagedWindow): Promise<MenuTree> {
+    try {
+      return await this.readMenuTree(window);
+    } catch (error) {
+      // The bus may have exited, so the next read connects again.
+      await this.close();
+      throw error;
+    }
+  }
+
+  private async readMenuTree(window: ManagedWindow): Promise<MenuTree> {
     const { processId } = window;
     const generation = ++this.generation;
     const bus = await this.getBus();
@@ -59,7 +69,9 @@ export class AppMenus {
   }
 
   async close(): Promise<void> {
-    const bus = await this.bus?.catch(() => null);
+    const connecting = this.bus;
+    this.bus = null;
+    const bus = await connecting?.catch(() => null);
     bus?.close();
   }
 
