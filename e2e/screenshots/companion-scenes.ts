@@ -8,7 +8,7 @@ import { expect, test as screenshotTest } from './fixtures';
 const test = mergeTests(screenshotTest, companionTest);
 
 const HOUR_MS = 3_600_000;
-const LONG_NAME = 'Maximiliane Wolkenstein-Oberhauser’s second iPhone for tests';
+const LONG_NAME = 'Accessibility-and-localization lab’s second iPhone for tests';
 const SMALLEST_VIEWPORT = { width: 640, height: 480 };
 
 const HISTORY_ROWS = [
