@@ -44,12 +44,17 @@ const RECORDED_FRAME_COUNT = 3;
 
 /** The first access units that the real client receives from the real companion, keyframe first. */
 export async function recordAccessUnits(): Promise<Buffer[]> {
-  const { companion, close } = await startTestCompanion();
+  const { companion, desktop, close } = await startTestCompanion();
   try {
     const controller = await connectNodeClient(await pairNodeClient(companion));
     const sink = new RecordingSink();
-    await streamWindow(controller, (window) => window.appName === 'Terminal', { sink });
-    await waitUntil('frames arrive', () => sink.frames.length >= RECORDED_FRAME_COUNT);
+    await streamWindow(controller, (window) => window.appName === 'Editor', { sink });
+    // A static window can be sharp after its keyframe, and then sends nothing more.
+    while (sink.frames.length < RECORDED_FRAME_COUNT) {
+      const frameCount = sink.frames.length;
+      desktop.editor.setText(`Frame ${frameCount}`);
+      await waitUntil('a frame arrives', () => sink.frames.length > frameCount);
+    }
     controller.close();
     return sink.frames.slice(0, RECORDED_FRAME_COUNT).map(({ data }) => Buffer.from(data));
   } finally {
