@@ -52,7 +52,7 @@ async function startServers(options: DevOptions): Promise<void> {
 
   const onExited = () => void stopProcess('The phone preview’s server stopped.');
   const preview = await resources.addResource(
-    startPhonePreview({ port: ports.preview, devApiUrl, diagnosticsUrl, onExited }),
+    startPhonePreview({ port: ports.preview, devApiUrl, onExited }),
   );
   console.log('Bundling the phone preview. The first time takes about a minute…');
   await preview.waitUntilBundled();

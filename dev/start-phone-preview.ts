@@ -17,7 +17,6 @@ const BUNDLE_TIMEOUT_MS = 600_000;
 interface PreviewOptions {
   port: number;
   devApiUrl: string;
-  diagnosticsUrl: string | undefined;
   /** Expo exited without `close`. */
   onExited: () => void;
 }
@@ -31,7 +30,7 @@ interface PhonePreview {
 
 /** Runs Expo's development server for the browser preview, on loopback and offline. */
 export function startPhonePreview(options: PreviewOptions): PhonePreview {
-  const { port, devApiUrl, diagnosticsUrl, onExited } = options;
+  const { port, devApiUrl, onExited } = options;
   const url = `http://${LOOPBACK_HOST}:${port}/`;
   const expoPath = createRequire(PROJECT_URL).resolve('expo/bin/cli');
   const expo = spawn(process.execPath, [expoPath, 'start', '--localhost', '--port', String(port)], {
@@ -43,7 +42,6 @@ export function startPhonePreview(options: PreviewOptions): PhonePreview {
       NODE_ENV: 'development',
       ...OFFLINE_EXPO_ENVIRONMENT,
       EXPO_PUBLIC_DEV_API_URL: devApiUrl,
-      EXPO_PUBLIC_DIAGNOSTICS_URL: diagnosticsUrl,
     },
   });
   const exited = once(expo, 'exit');
