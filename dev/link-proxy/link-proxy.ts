@@ -3,6 +3,7 @@ import { connect, createServer, type Socket } from 'node:net';
 
 import { systemClock, type Clock } from '@remote-mac/protocol';
 
+import { getBoundPort } from '../../apps/companion/src/network/get-bound-port';
 import { DelayLine, getBytesPerMs, UNLIMITED_LINK, type LinkConditions } from './delay-line';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
@@ -86,11 +87,9 @@ export async function startLinkProxy(options: LinkProxyOptions): Promise<LinkPro
     updateFlowControl();
   });
   await once(server.listen(0, LOOPBACK_ADDRESS), 'listening');
-  const address = server.address();
-  if (address === null || typeof address === 'string') throw new Error('Proxy has no TCP port');
 
   return {
-    port: address.port,
+    port: getBoundPort(server),
     setConditions(nextConditions) {
       conditions = nextConditions;
     },

@@ -1,5 +1,5 @@
 /** Text is indistinguishable from the source: above 48 dB luma PSNR. */
-export const SHARP_QUANTIZER = 16;
+export const SHARP_QUANTIZER = 14;
 /** Updates use no finer quantizer, because their bytes are latency: about 37 dB on dense text. */
 const FINEST_UPDATE_QUANTIZER = 31;
 /** Small text is still legible: about 31 dB. Past it, the frame rate drops instead. */
@@ -8,7 +8,7 @@ const COARSEST_UPDATE_QUANTIZER = 37;
 // Fitted to text in several fonts and themes.
 const BYTES_PER_DETAIL_AT_FINEST_UPDATE = 0.02;
 const QUANTIZER_STEPS_PER_HALVING = 7;
-const REFINEMENT_BYTES_PER_DETAIL = 0.033;
+const REFINEMENT_BYTES_PER_DETAIL = 0.037;
 
 /** `detail` comes from `DetailMeter`. */
 export function predictRefinementBytes(detail: number): number {

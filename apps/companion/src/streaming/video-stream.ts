@@ -1,12 +1,15 @@
 import { isSameSize, type Clock, type SecureLink, type Size } from '@remote-mac/protocol';
 import type { Logger } from 'pino';
 
-import type { CaptureListener, Desktop, ResolutionLimit, WindowCapture } from '../desktop/desktop';
+import type {
+  CaptureStopReason,
+  Desktop,
+  ResolutionLimit,
+  WindowCapture,
+} from '../desktop/desktop';
 import { DesktopError } from '../desktop/desktop-error';
 import { logFailure } from '../errors';
 import { FrameSender } from './frame-sender';
-
-type StopReason = Parameters<CaptureListener['onStopped']>[0];
 
 interface VideoStreamOptions {
   desktop: Pick<Desktop, 'openCapture'>;
@@ -17,7 +20,7 @@ interface VideoStreamOptions {
     /** Smoothed; after the first frame, then about once a second. */
     onLatency(latencyMs: number): void;
     /** The stream has stopped itself. It can be started again. */
-    onStopped(reason: StopReason): void;
+    onStopped(reason: CaptureStopReason): void;
   };
 }
 
@@ -113,7 +116,7 @@ export class VideoStream {
     this.abortRun(run, isWindowClosed ? 'windowClosed' : 'captureFailed');
   }
 
-  private abortRun(run: Run, reason: StopReason): void {
+  private abortRun(run: Run, reason: CaptureStopReason): void {
     if (this.run !== run) return;
     void this.stop();
     this.options.listener.onStopped(reason);
