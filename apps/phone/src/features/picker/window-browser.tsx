@@ -4,7 +4,7 @@ import { sizes, spacing } from '@remote-mac/theme';
 import { FlashList } from '@shopify/flash-list';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,7 +30,9 @@ interface Props {
 export function WindowBrowser({ controller, isResumeRequested }: Props) {
   const { items, isTruncated } = useSnapshot(controller.windows.state);
   const [query, setQuery] = useState('');
-  const appliedQuery = useDeferredValue(query).trim();
+  // Not deferred: FlashList drops the layouts of removed items while it renders, and throws if an
+  // interruptible render lets their cells report a layout before the commit.
+  const appliedQuery = query.trim();
   const searchIndex = useMemo(() => buildSearchIndex(items ?? []), [items]);
   const cards = useMemo(
     () => searchWindows(searchIndex, appliedQuery),
