@@ -164,7 +164,6 @@ export class SessionPage {
   }
 
   private async slideFingers(starts: Point[], ends: Point[]): Promise<void> {
-    await this.waitForPaint();
     const events = [this.pressFingers(starts)];
     for (let step = 1; step <= SLIDE_STEP_COUNT; step += 1) {
       const progress = step / SLIDE_STEP_COUNT;
@@ -186,13 +185,6 @@ export class SessionPage {
     await Promise.all(events);
     await this.waitInPage(LIFT_DELAY_MS);
     await this.liftFingers();
-  }
-
-  /** A control that has mounted but is not yet on screen cannot be dragged. */
-  private async waitForPaint(): Promise<void> {
-    await this.page.evaluate(async (frameCount) => {
-      for (let index = 0; index < frameCount; index += 1) await new Promise(requestAnimationFrame);
-    }, SETTLE_FRAME_COUNT);
   }
 
   /** On the page's own timers, which fire in order with the app's however slow the machine is. */

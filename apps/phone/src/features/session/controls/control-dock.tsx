@@ -45,13 +45,16 @@ export function ControlDock(props: Props) {
   const { platform } = useSnapshot(controller.state);
   const { isSimulator } = useSnapshot(session.state).window;
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const [keyBarHeight, setKeyBarHeight] = useState(0);
   const handlePosition = useSharedValue({ x: 1, y: 1 });
   const isTyping = panel === 'keyboard';
   // In landscape the keyboard leaves room for one row only.
   const isSingleRow = useIsShortScreen() && isTyping;
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const barColor = { backgroundColor: colors.surface };
-  const freeHeight = viewportSize.height - height - (props.keyboardHeight ?? 0);
+  const heightAboveKeyboard = viewportSize.height - (props.keyboardHeight ?? 0);
+  // `height` includes the toolbar until the layout after it collapses, so the handle would jump.
+  const handleAreaHeight = heightAboveKeyboard - (isTyping ? keyBarHeight : 0);
 
   function collapseToolbar() {
     if (panel === 'layout') onPanelChange(null);
@@ -90,7 +93,7 @@ export function ControlDock(props: Props) {
           {panel === 'layout' ? (
             <LayoutMenu
               session={session}
-              maxHeight={freeHeight - spacing.sm}
+              maxHeight={heightAboveKeyboard - height - spacing.sm}
               onShowGuide={() => onPanelChange('guide')}
             />
           ) : (
@@ -104,7 +107,10 @@ export function ControlDock(props: Props) {
         >
           {toolbar && <View style={isSingleRow ? undefined : styles.toolbarRow}>{toolbar}</View>}
           {isTyping && (
-            <View style={[styles.keyBar, barColor, !isSingleRow && sideInsets]}>
+            <View
+              onLayout={({ nativeEvent }) => setKeyBarHeight(nativeEvent.layout.height)}
+              style={[styles.keyBar, barColor, !isSingleRow && sideInsets]}
+            >
               <KeyRow composer={composer} platform={platform} />
             </View>
           )}
@@ -114,7 +120,7 @@ export function ControlDock(props: Props) {
       {isCollapsed && (
         <View style={[styles.handleArea, insets]}>
           <ToolbarHandle
-            areaSize={{ width: viewportSize.width, height: freeHeight }}
+            areaSize={{ width: viewportSize.width, height: handleAreaHeight }}
             position={handlePosition}
             onExpand={() => setIsCollapsed(false)}
           />

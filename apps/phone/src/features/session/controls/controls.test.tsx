@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -22,6 +22,20 @@ describe('toolbar', () => {
     expect(screen.queryByRole('button', { name: 'Keyboard' })).toBeNull();
     await pressControl('Show toolbar');
     expect(screen.getByRole('button', { name: 'Keyboard' })).toBeOnTheScreen();
+  });
+
+  it('places the handle without waiting for the controls to be measured again', async () => {
+    const { pressControl } = await renderSession();
+    const measureControls = (height) =>
+      fireEvent(screen.getByTestId('controls'), 'layout', { nativeEvent: { layout: { height } } });
+    const getHandleTop = () => getAnimatedStyle(screen.getByTestId('toolbar-handle')).top;
+    await pressControl('Hide toolbar');
+    const expectedTop = getHandleTop();
+    await pressControl('Show toolbar');
+
+    await measureControls(70);
+    await pressControl('Hide toolbar');
+    expect(getHandleTop()).toBe(expectedTop);
   });
 
   it('keeps a dragged handle on screen', async () => {
