@@ -1,6 +1,8 @@
+import { createCanvas } from '@napi-rs/canvas';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { SoftwareCapture } from '../../apps/companion/src/encoding/software-capture';
+import { getMonoFont, registerFonts } from '../../dev/fakes/desktop/drawing/fonts';
 import { drawCode } from '../../dev/fakes/draw-code';
 import { NATIVE_RESOLUTION } from '../../dev/fakes/native-resolution';
 import { getPixel, H264Decoder } from '../../dev/node-client/h264-decoder';
@@ -71,6 +73,19 @@ function fillRect(pixels, pictureWidth, { x, y, width, height }, color) {
   }
 }
 
+function drawTextOnWhite(color) {
+  registerFonts();
+  const context = createCanvas(SIZE.width, SIZE.height).getContext('2d');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, SIZE.width, SIZE.height);
+  context.fillStyle = color;
+  context.font = getMonoFont(13);
+  for (let baseline = 13; baseline < SIZE.height; baseline += 18) {
+    context.fillText('return await socket.sendMessage(header);', 16, baseline);
+  }
+  return new Uint8Array(context.getImageData(0, 0, SIZE.width, SIZE.height).data.buffer);
+}
+
 function expectColorWithin(actual, expected, tolerance) {
   const errors = actual.map((value, channel) => Math.abs(value - expected[channel]));
   expect(Math.max(...errors), `${actual} for ${expected}`).toBeLessThanOrEqual(tolerance);
@@ -137,6 +152,16 @@ describe('colors', () => {
       ),
     );
   });
+
+  test.each(['blue', 'red', 'darkorange'])(
+    'refines %s text on white until it is sharp',
+    async (color) => {
+      const fixture = new CaptureFixture(SIZE, drawTextOnWhite(color));
+      await fixture.encodeUntilSharp();
+
+      expect(fixture.computePsnrDb()).toBeGreaterThan(SHARP_PSNR_DB);
+    },
+  );
 
   test('converts a few changed rows with the same colors as a whole picture', async () => {
     const fixture = new CaptureFixture({ width: 641, height: 401 });
@@ -232,6 +257,14 @@ describe('updates', () => {
     expect(Buffer.from(decoder.decodeFrame(keyframe).pixels).equals(fixture.decoded.pixels)).toBe(
       true,
     );
+  });
+
+  test('keeps a keyframe of a sharp picture within its budget', async () => {
+    const fixture = new CaptureFixture(SIZE);
+    await fixture.encodeUntilSharp(4000);
+    const keyframe = await fixture.encodeFrame({ isKeyframe: true, targetBytes: 20_000 });
+
+    expect(keyframe.data.length).toBeLessThan(1.25 * 20_000);
   });
 
   test('can be closed while a frame is being encoded', async () => {

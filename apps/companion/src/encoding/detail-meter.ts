@@ -44,14 +44,10 @@ export class DetailMeter {
     return detail * ROW_SAMPLING_INTERVAL;
   }
 
-  /** The detail that did not merely scroll. Call it once per picture, with the regions that changed. */
+  /** The detail in `changedRegions` that did not merely scroll since `recordPicture`. */
   measureNewDetail(changedRegions: readonly Rect[]): number {
-    this.previousHashTable.fill(0);
-    for (const { y, height } of changedRegions) this.indexPreviousRows(y, y + height);
-
     let detail = 0;
     for (const { y, height } of changedRegions) {
-      for (let row = y; row < y + height; row += 1) this.hashRow(row);
       for (let row = y; row < y + height; row += ROW_SAMPLING_INTERVAL) {
         detail += this.measureNewSegments(row);
       }
@@ -59,33 +55,38 @@ export class DetailMeter {
     return detail * ROW_SAMPLING_INTERVAL;
   }
 
-  private indexPreviousRows(top: number, bottom: number): void {
-    for (let index = top * this.columnCount; index < bottom * this.columnCount; index += 1) {
-      const hash = this.segmentHashes[index] ?? 0;
-      this.previousHashTable[hash >>> this.slotShift] = hash;
-    }
-  }
-
-  private hashRow(row: number): void {
-    const { words, columnCount } = this;
-    let wordIndex = (row * this.luma.stride) / SAMPLES_PER_WORD;
-    for (let column = 0; column < columnCount; column += 1) {
-      let hash = column;
-      for (const end = wordIndex + WORDS_PER_SEGMENT; wordIndex < end; wordIndex += 1) {
-        hash = Math.imul(hash ^ (words[wordIndex] ?? 0), HASH_MULTIPLIER);
+  /** Makes the current picture the one that later pictures are compared with. */
+  recordPicture(changedRegions: readonly Rect[]): void {
+    const { columnCount, segmentHashes, previousHashTable, slotShift } = this;
+    for (const { y, height } of changedRegions) {
+      for (let row = y; row < y + height; row += 1) {
+        for (let column = 0; column < columnCount; column += 1) {
+          segmentHashes[row * columnCount + column] = this.hashSegment(row, column);
+        }
       }
-      this.segmentHashes[row * columnCount + column] = hash;
     }
+    previousHashTable.fill(0);
+    for (const hash of segmentHashes) previousHashTable[hash >>> slotShift] = hash;
   }
 
   private measureNewSegments(row: number): number {
     let detail = 0;
     for (let column = 0; column < this.columnCount; column += 1) {
-      const hash = this.segmentHashes[row * this.columnCount + column] ?? 0;
+      const hash = this.hashSegment(row, column);
       if (this.previousHashTable[hash >>> this.slotShift] === hash) continue;
       detail += this.measureEdges(row * this.luma.stride + column * SEGMENT_WIDTH, SEGMENT_WIDTH);
     }
     return detail;
+  }
+
+  private hashSegment(row: number, column: number): number {
+    const { words } = this;
+    const start = (row * this.luma.stride) / SAMPLES_PER_WORD + column * WORDS_PER_SEGMENT;
+    let hash = column;
+    for (let index = start; index < start + WORDS_PER_SEGMENT; index += 1) {
+      hash = Math.imul(hash ^ (words[index] ?? 0), HASH_MULTIPLIER);
+    }
+    return hash;
   }
 
   private measureEdges(offset: number, pixelCount: number): number {

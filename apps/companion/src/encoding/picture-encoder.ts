@@ -1,12 +1,13 @@
 import { isSameSize, type Rect, type Size } from '@remote-mac/protocol';
 
 import { uniteRects } from '../desktop/rects';
+import { adjustLuma } from './adjust-luma';
 import { ChangeDetector } from './change-detector';
 import { ColorConverter } from './color-converter';
 import { DetailMeter } from './detail-meter';
 import type { Picture } from './picture-source';
 import { chooseUpdateQuantizer, predictRefinementBytes, SHARP_QUANTIZER } from './rate-model';
-import { getBandRows, listBands, MACROBLOCK_SIDE } from './video-frames';
+import { getBandRows, getPlaneRows, listBands, MACROBLOCK_SIDE } from './video-frames';
 import { X264Encoder } from './x264-encoder';
 
 /** A caret or a typed character: about 1 KB when sharp, and a coarse frame would make it flicker. */
@@ -57,24 +58,21 @@ export class PictureEncoder {
     return this.changeDetector.takeChangedRegions(this.converter.convertRows(picture, rows));
   }
 
+  /** The sequence's first frame. */
+  encodeKeyframe(targetBytes: number): Promise<Uint8Array> {
+    const bounds = { x: 0, y: 0, ...this.outputSize };
+    const quantizer = chooseUpdateQuantizer(this.detailMeter.measureAllDetail(bounds), targetBytes);
+    return this.encodeCoarsely(splitIntoBands(bounds), quantizer);
+  }
+
   encodeUpdate(changedRegions: readonly Rect[], targetBytes: number): Promise<Uint8Array> {
-    const detail = this.detailMeter.measureNewDetail(changedRegions);
     const area = changedRegions.reduce((sum, { width, height }) => sum + width * height, 0);
     if (area <= MAX_SHARP_UPDATE_PIXELS) return this.encodeSharply(changedRegions);
+    const detail = this.detailMeter.measureNewDetail(changedRegions);
     return this.encodeCoarsely(
       fillGaps(changedRegions),
       chooseUpdateQuantizer(detail, targetBytes),
-      false,
     );
-  }
-
-  encodeKeyframe(targetBytes: number): Promise<Uint8Array> {
-    const bounds = { x: 0, y: 0, ...this.outputSize };
-    const regions = splitIntoBands(bounds);
-    // Records the picture that the next update is compared with.
-    this.detailMeter.measureNewDetail(regions);
-    const detail = this.detailMeter.measureAllDetail(bounds);
-    return this.encodeCoarsely(regions, chooseUpdateQuantizer(detail, targetBytes), true);
   }
 
   /** Makes as many coarse regions sharp as `targetBytes` allows, and at least one. */
@@ -97,21 +95,28 @@ export class PictureEncoder {
     this.converter.close();
   }
 
-  private encodeSharply(regions: readonly Rect[]) {
-    const coding = { regions, quantizer: SHARP_QUANTIZER, isKeyframe: false };
-    return this.encoder.encodePicture(this.converter.outputFrame, coding);
+  /** Restores the luma afterwards, since adjusting a region twice would overshoot. */
+  private async encodeSharply(regions: readonly Rect[]): Promise<Uint8Array> {
+    const { outputFrame, outputPlanes } = this.converter;
+    const backups = regions.map(({ y, height }) => {
+      const rows = getPlaneRows(outputPlanes.luma, { top: y, bottom: y + height });
+      return { rows, sourceRows: Buffer.from(rows) };
+    });
+    for (const region of regions) adjustLuma(outputPlanes, region);
+    const data = await this.encoder.encodePicture(outputFrame, regions, SHARP_QUANTIZER);
+    for (const { rows, sourceRows } of backups) rows.set(sourceRows);
+    return data;
   }
 
-  private encodeCoarsely(regions: readonly Rect[], quantizer: number, isKeyframe: boolean) {
+  private encodeCoarsely(regions: readonly Rect[], quantizer: number): Promise<Uint8Array> {
+    const pendingData = this.encoder.encodePicture(this.converter.outputFrame, regions, quantizer);
+    // The encoder works on its own threads meanwhile, so this adds no latency.
+    this.detailMeter.recordPicture(regions);
     for (const region of regions) {
       const previous = this.coarseRegions.get(region.y) ?? region;
       this.coarseRegions.set(region.y, uniteRects(previous, region));
     }
-    return this.encoder.encodePicture(this.converter.outputFrame, {
-      regions,
-      quantizer,
-      isKeyframe,
-    });
+    return pendingData;
   }
 }
 

@@ -63,8 +63,8 @@ export class SoftwareCapture implements WindowCapture {
     if (!picture || this.isClosed) return null;
 
     const previous = this.sequence;
-    const { encoder, geometry } = this.prepareSequence(picture);
-    const isKeyframe = request.isKeyframe || encoder !== previous?.encoder;
+    const { encoder, geometry } = this.prepareSequence(picture, request.isKeyframe);
+    const isKeyframe = encoder !== previous?.encoder;
     const changedRegions = encoder.loadPicture(picture);
     const hasChanged =
       changedRegions.length > 0 || !isDeepStrictEqual(geometry, previous?.geometry);
@@ -83,13 +83,13 @@ export class SoftwareCapture implements WindowCapture {
     return { data, isKeyframe: false, geometry, isRefinable: encoder.isRefinable };
   }
 
-  /** Keeps the encoder if it fits `picture`. */
-  private prepareSequence(picture: Picture): Sequence {
+  /** Keeps the encoder if it fits `picture`. A keyframe starts a new sequence. */
+  private prepareSequence(picture: Picture, isKeyframeRequested: boolean): Sequence {
     const { pixelSize, windowSize, captureRect } = picture;
     const layout = structuredClone({ pixelSize, windowSize, captureRect });
     const geometry = this.computeGeometry(layout);
     let encoder = this.sequence?.encoder;
-    if (!encoder?.canEncode(picture, geometry.pixelSize)) {
+    if (isKeyframeRequested || !encoder?.canEncode(picture, geometry.pixelSize)) {
       this.sequence = null;
       encoder?.close();
       encoder = new PictureEncoder(picture, geometry.pixelSize);

@@ -3,6 +3,7 @@ import { availableParallelism } from 'node:os';
 import type { Size } from '@remote-mac/protocol';
 import {
   AV_PIX_FMT_YUV420P,
+  AVCHROMA_LOC_CENTER,
   AVCOL_RANGE_MPEG,
   AVCOL_SPC_BT709,
   type AVPixelFormat,
@@ -38,6 +39,7 @@ export function allocateYuvFrame(size: Size): Frame {
   const frame = allocateFrame(size, AV_PIX_FMT_YUV420P);
   frame.colorSpace = AVCOL_SPC_BT709;
   frame.colorRange = AVCOL_RANGE_MPEG;
+  frame.chromaLocation = AVCHROMA_LOC_CENTER;
   // Whole rows are compared, including the uninitialized bytes that align them.
   for (const bytes of frame.data ?? []) bytes.fill(0);
   return frame;

@@ -3,10 +3,9 @@ import {
   AV_FRAME_DATA_REGIONS_OF_INTEREST,
   AV_FRAME_DATA_VIDEO_HINT,
   AV_LOG_ERROR,
-  AV_PICTURE_TYPE_I,
-  AV_PICTURE_TYPE_NONE,
   AV_PIX_FMT_YUV420P,
   AV_VIDEO_HINT_TYPE_CHANGED,
+  AVCHROMA_LOC_CENTER,
   AVCOL_PRI_BT709,
   AVCOL_RANGE_MPEG,
   AVCOL_SPC_BT709,
@@ -45,14 +44,10 @@ const REGION_BYTES = 28;
 const HINT_HEADER_BYTES = 32;
 const HINT_RECT_BYTES = 16;
 
-interface PictureCoding {
-  quantizer: number;
-  isKeyframe: boolean;
-  /** The macroblocks to code. The decoder keeps its pixels in the others. */
-  regions: readonly Rect[];
-}
-
-/** libx264 without delay: each picture yields its access unit. */
+/**
+ * libx264 without delay: each picture yields its access unit. Only the first is a keyframe, because
+ * libx264 gives a later one the quantizer of the frames before it, whatever its budget.
+ */
 export class X264Encoder {
   private readonly context = new CodecContext();
   private readonly packet = new Packet();
@@ -71,24 +66,31 @@ export class X264Encoder {
     context.colorTrc = AVCOL_TRC_IEC61966_2_1;
     context.colorSpace = AVCOL_SPC_BT709;
     context.colorRange = AVCOL_RANGE_MPEG;
+    // Untagged, a decoder would shift the colors left by half a pixel.
+    context.chromaLocation = AVCHROMA_LOC_CENTER;
     // Passing these to open2Sync as a Dictionary corrupts the heap in node-av 6.1.
     context.setOption('preset', 'ultrafast');
     context.setOption('tune', 'zerolatency');
-    context.setOption('forced-idr', '1');
     context.setOption('mb_info', '1');
     context.setOption('x264-params', X264_PARAMETERS.join(':'));
     FFmpegError.throwIfError(context.open2Sync(codec), 'Opening libx264');
     this.packet.alloc();
   }
 
-  /** One call at a time. `frame` must not change until the promise settles. */
-  async encodePicture(frame: Frame, coding: PictureCoding): Promise<Uint8Array> {
-    this.context.setOption('crf', String(coding.quantizer));
+  /**
+   * Codes the macroblocks in `regions`; the decoder keeps its pixels in the others. One call at a
+   * time, and `frame` must not change until the promise settles.
+   */
+  async encodePicture(
+    frame: Frame,
+    regions: readonly Rect[],
+    quantizer: number,
+  ): Promise<Uint8Array> {
+    this.context.setOption('crf', String(quantizer));
     frame.pts = this.frameCount;
     this.frameCount += 1n;
-    frame.pictType = coding.isKeyframe ? AV_PICTURE_TYPE_I : AV_PICTURE_TYPE_NONE;
-    this.attachQuantizerOffsets(frame, coding.regions);
-    attachChangeHint(frame, coding.regions);
+    this.attachQuantizerOffsets(frame, regions);
+    attachChangeHint(frame, regions);
 
     FFmpegError.throwIfError(await this.context.sendFrame(frame), 'Encoding a picture');
     FFmpegError.throwIfError(this.context.receivePacketSync(this.packet), 'Reading a packet');
