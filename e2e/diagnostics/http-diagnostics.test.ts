@@ -73,11 +73,11 @@ describe('while enabled', () => {
   });
 
   it('replaces an unreadable id', async () => {
-    appStorage.items.set('diagnostics', '{"version":');
+    appStorage.items.set('diagnostics', '{"formatVersion":');
     await sendDuration(1);
     expect(JSON.parse(appStorage.items.get('diagnostics'))).toEqual({
-      version: 1,
-      distinctId: readBatches()[0].distinctId,
+      formatVersion: 1,
+      value: readBatches()[0].distinctId,
     });
   });
 

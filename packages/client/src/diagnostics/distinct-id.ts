@@ -1,44 +1,31 @@
-import {
-  DIAGNOSTICS_FORMAT_VERSION,
-  DISTINCT_ID_LENGTH,
-  distinctIdSchema,
-  type CryptoProvider,
-} from '@remote-mac/protocol';
+import { DISTINCT_ID_LENGTH, distinctIdSchema, type CryptoProvider } from '@remote-mac/protocol';
 import { customRandom, urlAlphabet } from 'nanoid';
-import { z } from 'zod';
 
 import type { KeyValueStorage } from '../client-services';
+import { StorageError } from '../storage/storage-error';
+import { StoredRecord } from '../storage/stored-record';
 
-const STORAGE_KEY = 'diagnostics';
-
-const recordSchema = z.object({
-  version: z.literal(DIAGNOSTICS_FORMAT_VERSION),
-  distinctId: distinctIdSchema,
-});
+function openRecord(storage: KeyValueStorage): StoredRecord<string> {
+  return new StoredRecord(storage, 'diagnostics', distinctIdSchema);
+}
 
 /** Returns the stored id, or stores a new random one. It is unrelated to `deviceId`. */
 export async function loadDistinctId(
   storage: KeyValueStorage,
   cryptoProvider: CryptoProvider,
 ): Promise<string> {
-  const storedId = parseRecord(await storage.getItem(STORAGE_KEY));
-  if (storedId !== undefined) return storedId;
+  const record = openRecord(storage);
+  const storedId = await record.readValue().catch((error: unknown) => {
+    // Nothing depends on the id, so a corrupt one is replaced.
+    if (error instanceof StorageError && error.reason === 'corrupt') return null;
+    throw error;
+  });
+  if (storedId !== null) return storedId;
   const distinctId = customRandom(urlAlphabet, DISTINCT_ID_LENGTH, cryptoProvider.getRandomBytes)();
-  const record = { version: DIAGNOSTICS_FORMAT_VERSION, distinctId };
-  await storage.setItem(STORAGE_KEY, JSON.stringify(record));
+  await record.writeValue(distinctId);
   return distinctId;
 }
 
 export function deleteDistinctId(storage: KeyValueStorage): Promise<void> {
-  return storage.removeItem(STORAGE_KEY);
-}
-
-function parseRecord(text: string | null): string | undefined {
-  if (text === null) return undefined;
-  try {
-    return recordSchema.parse(JSON.parse(text)).distinctId;
-  } catch {
-    // Nothing depends on the id, so an unreadable one is replaced.
-    return undefined;
-  }
+  return openRecord(storage).removeValue();
 }
