@@ -82,6 +82,7 @@ const videoFrameTarget: FuzzTarget = {
   name: 'video frame',
   samples: [
     encodeVideoFrame({
+      windowId: 1,
       isKeyframe: true,
       geometryGeneration: 1,
       geometry: { windowSize: SIZE, pixelSize: SIZE, captureRect: { x: 0, y: 0, ...SIZE } },

@@ -108,6 +108,7 @@ export class ScriptedHost implements MemoryServer {
   sendFrame(size: Size, overrides: Partial<VideoFrame> = {}): void {
     const geometry = { windowSize: size, pixelSize: size, captureRect: { x: 0, y: 0, ...size } };
     const frame = {
+      windowId: this.getStreamedWindowId(),
       isKeyframe: true,
       geometryGeneration: 1,
       geometry,
@@ -177,8 +178,12 @@ export class ScriptedHost implements MemoryServer {
     if (reply.t === 'session.started') this.sendFirstFrame();
   }
 
+  private getStreamedWindowId(): number {
+    return this.listMessages('session.start').at(-1)?.windowId ?? 0;
+  }
+
   private sendFirstFrame(): void {
-    const streamedWindowId = this.listMessages('session.start').at(-1)?.windowId;
+    const streamedWindowId = this.getStreamedWindowId();
     const window = this.windows.find(({ windowId }) => windowId === streamedWindowId);
     if (window) this.sendFrame({ width: window.width, height: window.height });
   }

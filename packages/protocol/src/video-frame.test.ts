@@ -4,6 +4,7 @@ import { ProtocolError } from './protocol-error';
 import { decodeVideoFrame, encodeVideoFrame } from './video-frame';
 
 const FRAME = {
+  windowId: Number.MAX_SAFE_INTEGER,
   isKeyframe: true,
   geometryGeneration: 7,
   geometry: {
@@ -19,6 +20,7 @@ const FRAME_HEX = [
   '01000080',
   '42c8000042800000',
   'c0000000000000004300000042800000',
+  '433fffffffffffff',
   '0000000165',
 ].join('');
 
@@ -35,7 +37,7 @@ it('reads the documented bytes from a view with an offset', () => {
 });
 
 it.each([
-  ['no access unit', FRAME_HEX.slice(0, 68)],
+  ['no access unit', FRAME_HEX.slice(0, 84)],
   ['an unknown codec', `02${FRAME_HEX.slice(2)}`],
   ['a window width that is not a number', FRAME_HEX.replace('42c80000', '7fc00000')],
 ])('refuses a frame with %s', (_description, frameHex) => {

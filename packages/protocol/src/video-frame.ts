@@ -3,6 +3,8 @@ import type { FrameGeometry } from './geometry';
 import { ProtocolError } from './protocol-error';
 
 export interface VideoFrame {
+  /** The reply that starts a session can overtake frames of the previous window. */
+  windowId: number;
   isKeyframe: boolean;
   /** Increments when `geometry.windowSize` changes. Presses name the generation they were mapped on. */
   geometryGeneration: number;
@@ -14,8 +16,9 @@ export interface VideoFrame {
 // Big-endian:
 //   0 u8  codec        1 u8  flags          2 u32 geometryGeneration
 //   6 u16 pixel width  8 u16 pixel height  10 f32 window width, height
-//  18 f32 capture x, y, width, height      34 access unit
-const HEADER_BYTES = 34;
+//  18 f32 capture x, y, width, height      34 f64 windowId
+//  42 access unit
+const HEADER_BYTES = 42;
 const CODEC_H264 = 1;
 const KEYFRAME_FLAG = 1;
 
@@ -34,6 +37,7 @@ export function encodeVideoFrame(frame: VideoFrame): Uint8Array {
   view.setFloat32(22, captureRect.y);
   view.setFloat32(26, captureRect.width);
   view.setFloat32(30, captureRect.height);
+  view.setFloat64(34, frame.windowId);
   return concatBytes([header, frame.data]);
 }
 
@@ -60,6 +64,7 @@ export function decodeVideoFrame(payload: Uint8Array): VideoFrame {
     throw new ProtocolError('Video frame has an empty or non-finite geometry');
   }
   return {
+    windowId: view.getFloat64(34),
     isKeyframe: (view.getUint8(1) & KEYFRAME_FLAG) !== 0,
     geometryGeneration: view.getUint32(2),
     geometry,

@@ -14,6 +14,7 @@ import { LatencyReporter } from './latency-reporter';
 export const KEYFRAME_TIMEOUT_MS = 5000;
 
 interface FrameSenderOptions {
+  windowId: number;
   capture: WindowCapture;
   link: SecureLink;
   clock: Clock;
@@ -65,7 +66,7 @@ export class FrameSender {
   }
 
   private async sendFrame(request: EncodeRequest): Promise<EncodedFrame | null> {
-    const { capture, link, clock } = this.options;
+    const { windowId, capture, link, clock } = this.options;
     const capturedAtMs = clock.getMonotonicMs();
     if (request.isKeyframe) this.startKeyframeTimeout();
     const frame = await capture.encodeFrame(request);
@@ -78,7 +79,7 @@ export class FrameSender {
       this.cancelKeyframeTimeout = null;
     }
     const geometryGeneration = this.options.assignGeneration(geometry.windowSize);
-    const payload = encodeVideoFrame({ isKeyframe, geometryGeneration, geometry, data });
+    const payload = encodeVideoFrame({ windowId, isKeyframe, geometryGeneration, geometry, data });
     link.sendMessage('video', payload, () => {
       if (this.isStopped) return;
       if (isKeyframe) this.unacknowledgedKeyframeCount -= 1;

@@ -92,6 +92,7 @@ export class VideoStream {
 
     if (run.resolutionLimit !== initialLimit) capture.setResolutionLimit(run.resolutionLimit);
     const sender = new FrameSender({
+      windowId,
       capture,
       link,
       clock,

@@ -16,7 +16,7 @@ interface QueuedInput {
 
 /**
  * Sends input in order. `clip.set` travels on the bulk channel, which control messages overtake,
- * so later input waits for its reply; otherwise a paste would insert the old text.
+ * so later input waits for its reply; otherwise a paste or a read would get the old text.
  */
 export class InputSender {
   private queuedInputs: QueuedInput[] = [];
@@ -59,6 +59,12 @@ export class InputSender {
     });
   }
 
+  async readClipboard(): Promise<string> {
+    const { text } = await this.enqueueRequest(() => this.channel.sendRequest({ t: 'clip.get' }));
+    assertClipboardSize(text);
+    return text;
+  }
+
   /** Input is never replayed. */
   discardInput(): void {
     const discardedInputs = this.queuedInputs;
@@ -67,7 +73,7 @@ export class InputSender {
     this.onDiscard();
   }
 
-  private enqueueRequest(sendRequest: () => Promise<void>): Promise<void> {
+  private enqueueRequest<Reply>(sendRequest: () => Promise<Reply>): Promise<Reply> {
     return new Promise((resolve, reject) => {
       this.enqueueInput({
         send: () => resolve(sendRequest()),

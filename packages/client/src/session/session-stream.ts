@@ -6,6 +6,7 @@ import {
   type Display,
   type HostBlocker,
   type HostMessage,
+  type VideoFrame,
 } from '@remote-mac/protocol';
 
 import type { ConnectionStatus } from '../connection/connection-state';
@@ -76,8 +77,8 @@ export class SessionStream {
   }
 
   /** Whether a frame can be decoded: frames of an earlier stream can precede the first keyframe. */
-  acceptFrame(isKeyframe: boolean): boolean {
-    if (!this.isAttached) return false;
+  acceptFrame({ windowId, isKeyframe }: VideoFrame): boolean {
+    if (!this.isAttached || windowId !== this.options.windowId) return false;
     if (isKeyframe && !this.hasKeyframe) {
       this.hasKeyframe = true;
       this.reportStatus();

@@ -63,6 +63,14 @@ describe('simulator', () => {
   });
 });
 
+it('ignores a late keyframe of the previous window', async () => {
+  const { session, host, clock } = await createStreamingClient();
+  const { geometry, window } = session.state;
+  host.sendFrame({ width: 123, height: 456 }, { windowId: window.windowId + 1 });
+  await clock.advanceTime(0);
+  expect(session.state.geometry).toBe(geometry);
+});
+
 describe('input', () => {
   it("tags a press with the latest frame's geometry generation", async () => {
     const { session, host, clock } = await createStreamingClient();
@@ -128,6 +136,15 @@ describe('clipboard', () => {
     await sending;
     await clock.advanceTime(0);
     expect(host.messages.slice(-2).map((message) => message.t)).toEqual(['clip.set', 'key']);
+  });
+
+  it('reads the clipboard only after the text being sent has arrived', async () => {
+    const { session, host } = await createStreamingClient();
+    await Promise.all([
+      session.sendClipboard('a'.repeat(MAX_CLIPBOARD_BYTES)),
+      session.readClipboard(),
+    ]);
+    expect(host.messages.slice(-2).map((message) => message.t)).toEqual(['clip.set', 'clip.get']);
   });
 
   it('discards a waiting paste when the text is refused', async () => {

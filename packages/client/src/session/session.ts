@@ -13,7 +13,6 @@ import type { ClientServices, Unsubscribe } from '../client-services';
 import type { HostChannel } from '../connection/reconnecting-connection';
 import type { View } from '../hosts/host';
 import type { MenuListing } from '../menus';
-import { assertClipboardSize } from './assert-clipboard-size';
 import { computeDisplay, getOrientation, type PhoneDisplay } from './compute-display';
 import { InputSender } from './input-sender';
 import { isSameJson } from './is-same-json';
@@ -124,10 +123,8 @@ export class Session {
     return this.input.sendClipboard(text);
   }
 
-  async readClipboard(): Promise<string> {
-    const { text } = await this.options.channel.sendRequest({ t: 'clip.get' });
-    assertClipboardSize(text);
-    return text;
+  readClipboard(): Promise<string> {
+    return this.input.readClipboard();
   }
 
   subscribeToEvents(listener: (event: SessionEvent) => void): Unsubscribe {
@@ -147,7 +144,7 @@ export class Session {
   }
 
   handleVideoFrame(frame: VideoFrame): void {
-    if (!this.stream.acceptFrame(frame.isKeyframe)) return;
+    if (!this.stream.acceptFrame(frame)) return;
     this.phoneDisplay?.sink.enqueueFrame(frame);
     const hasNewGeometry = !isSameJson(frame.geometry, this.lastFrame?.geometry);
     this.lastFrame = { geometry: frame.geometry, geometryGeneration: frame.geometryGeneration };
