@@ -28,9 +28,9 @@ const X264_PARAMETERS = [
   // Regions of interest need adaptive quantization, which a strength of 0 would switch off.
   'aq-mode=1',
   'aq-strength=0.001',
-  // The default search loses scroll steps above 37 pixels. A wider one slows down a new page.
+  // The default search loses scroll steps above 37 pixels. A range of 256 slows scrolls and pages.
   'me=umh',
-  'merange=256',
+  'merange=128',
   'cabac=1',
   // The default dead zone discards the faint edges of glyphs, which costs over 1 dB at the same size.
   'deadzone-inter=6',
