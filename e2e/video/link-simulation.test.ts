@@ -60,6 +60,13 @@ describe.each(['budget', 'bitrate'] as const)('with a %s encoder', (encoderName)
     },
   );
 
+  test('bounds control delay when jitter inflates the first bandwidth sample', async () => {
+    const conditions = { megabitsPerSecond: 1.5, roundTripMs: 2, jitterMs: 10 };
+    const simulation = await startMotion(conditions, 1000);
+
+    expect(findMaxControlReplyMs(simulation, 0)).toBeLessThan(conditions.roundTripMs + 100);
+  });
+
   test.each([2, 10, 50])('lowers quality, not the frame rate, to fit %d Mbit/s', async (rate) => {
     const conditions = { megabitsPerSecond: rate, roundTripMs: 20 };
     const simulation = await startMotion(conditions, 3500);

@@ -7,14 +7,18 @@ import { RoundTripFilter } from './round-trip-filter';
 
 /** Fragments are paced so that at most this much waits at the slowest hop, plus one fragment. */
 const MAX_BACKLOG_MS = 20;
-/** Bytes in flight cover the round trip and this much jitter. Later than that, the link has stalled. */
+/** Bytes in flight cover the round trip and this much jitter. */
 const JITTER_ALLOWANCE_MS = 50;
+/** An acknowledgement later than this shows a stall, or an estimate that is too high. */
+const MAX_OVERDUE_MS = 30;
 /** Fragments shrink on a slow link, so that a frame has several whose spacing can be measured. */
 const MAX_FRAGMENT_DURATION_MS = 3;
 const MIN_FRAGMENT_BYTES = 1024;
 // Before the first measurement: 65 ms at 1 Mbit/s, in enough fragments to measure their spacing.
 const INITIAL_WINDOW_BYTES = 8 * 1024;
 const INITIAL_FRAGMENT_BYTES = 2 * 1024;
+/** The first estimate can be far too high, so each delivered byte widens the window by only this. */
+const SLOW_START_GAIN = 1.5;
 const MAX_WINDOW_BYTES = 4 * 1024 * 1024;
 /** The fragment header, the authentication tag and the WebSocket header. */
 const FRAGMENT_OVERHEAD_BYTES = 21;
@@ -48,6 +52,7 @@ export class SendWindow {
   private acknowledgedCount = 0;
   private lastAcknowledgedAtMs = -Infinity;
   private bytesInFlight = 0;
+  private deliveredBytes = 0;
 
   constructor(private readonly clock: Clock) {}
 
@@ -75,7 +80,7 @@ export class SendWindow {
     if (!oldest) return 0;
     const overdueMs = nowMs - (oldest.sentAtMs + oldest.backlogMs + minRoundTripMs);
     // The link has stalled or slowed, so the estimate is void. Expect the delay to last as long again.
-    if (overdueMs > JITTER_ALLOWANCE_MS) return overdueMs;
+    if (overdueMs > MAX_OVERDUE_MS) return overdueMs;
 
     // A fragment leaves the slowest hop one round trip before its acknowledgement arrives.
     let idleAtMs = this.lastAcknowledgedAtMs - minRoundTripMs;
@@ -129,7 +134,8 @@ export class SendWindow {
   private getWindowBytes(): number {
     if (!this.bandwidth.hasMeasurement) return INITIAL_WINDOW_BYTES;
     const durationMs = this.roundTrips.minRoundTripMs + JITTER_ALLOWANCE_MS;
-    return Math.min(this.bytesPerMs * durationMs, MAX_WINDOW_BYTES);
+    const slowStartBytes = INITIAL_WINDOW_BYTES + SLOW_START_GAIN * this.deliveredBytes;
+    return Math.min(this.bytesPerMs * durationMs, slowStartBytes, MAX_WINDOW_BYTES);
   }
 
   private recordDelivery(fragment: UnacknowledgedFragment): void {
@@ -139,6 +145,7 @@ export class SendWindow {
     else this.roundTrips.recordRoundTrip(roundTripMs);
     this.measureBandwidth(fragment, nowMs);
     this.bytesInFlight -= fragment.byteCount;
+    this.deliveredBytes += fragment.byteCount;
     this.lastAcknowledgedAtMs = nowMs;
   }
 
