@@ -78,8 +78,9 @@ describe('sending', () => {
     link.sendMessage('bulk', new Uint8Array(100_000));
     written.length = 0;
     receive('8300000004');
+    receive('8300000007');
 
-    expect(listHeaders().slice(0, 3)).toEqual(['02', '01', '02']);
+    expect(listHeaders().slice(0, 4)).toEqual(['02', '01', '02', '01']);
   });
 
   test('calls onAcknowledged when the final fragment is acknowledged', () => {
