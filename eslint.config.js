@@ -33,7 +33,14 @@ const NATIVE_ONLY_MODULES = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '.dev-data', '.toolchains', 'apps/phone/{ios,android}']),
+  globalIgnores([
+    'test-results/',
+    '**/dist',
+    '**/.expo',
+    '.dev-data',
+    '.toolchains',
+    'apps/phone/{ios,android}',
+  ]),
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
